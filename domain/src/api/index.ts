@@ -1,0 +1,38 @@
+import { cartEndpoints } from './cart';
+import { categoryEndpoints } from './categories';
+import { companyEndpoints } from './companies';
+import { orderEndpoints } from './orders';
+import { priceEndpoints } from './prices';
+import { productEndpoints } from './products';
+import { searchEndpoints } from './search';
+import { signInEndpoints } from './signIn';
+import { teamEndpoints } from './team';
+
+export const endpoints = {
+  ...signInEndpoints,
+  ...teamEndpoints,
+  ...companyEndpoints,
+  ...categoryEndpoints,
+  ...productEndpoints,
+  ...searchEndpoints,
+  ...priceEndpoints,
+  ...cartEndpoints,
+  ...orderEndpoints,
+};
+export type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;
+
+export * from './cart';
+export * from './categories';
+export * from './companies';
+export * from './endpoint';
+export * from './errors';
+export * from './fields';
+export * from './live';
+export * from './orders';
+export * from './prices';
+export * from './products';
+export type { Page } from './replies';
+export * from './search';
+export * from './signIn';
+export * from './team';
