@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { tones, type Tone } from '../theme/tones';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  className?: string;
+}
+
+export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps): ReactElement {
+  const { colour, tint } = tones[tone];
+  // The outer row keeps the badge as wide as its text in a column, and centred in a row.
+  return (
+    <View className={twMerge('max-w-full flex-row items-center', className)}>
+      <View className={`shrink flex-row items-center gap-1 rounded-lg px-2 py-0.5 ${tint}`}>
+        {icon && <Icon name={icon} size={13} tone={colour} />}
+        <Text tone={colour} className="shrink font-bold text-[11px] leading-[16px]">
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+interface ChipRowProps {
+  children: ReactNode;
+  className?: string;
+}
+
+/** One scrolling row. It brings its own side margins, so that chips slide under the screen's edge. */
+export function ChipRow({ children, className }: ChipRowProps): ReactElement {
+  return (
+    <View className={className}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="items-center gap-2 px-4"
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CheckRow } from './CheckRow';
+import type { ChoiceFieldProps } from './ChoiceField';
+import { Field } from './Field';
+import { PickerBox } from './PickerBox';
+import { SearchBox } from './SearchBox';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+const FINDER_FROM = 8;
+const MOST_ROWS = 60;
+
+export interface SelectFieldProps<Value extends string> extends ChoiceFieldProps<Value> {
+  placeholder?: string;
+}
+
+/** One of many options, chosen in a sheet. */
+export function SelectField<Value extends string>({
+  options,
+  value,
+  onChange,
+  disabled,
+  placeholder,
+  ...field
+}: SelectFieldProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const [query, setQuery] = useState('');
+
+  const wanted = query.trim().toLowerCase();
+  const matches = options.filter(({ label, detail = '' }) =>
+    `${label} ${detail}`.toLowerCase().includes(wanted),
+  );
+  const close = (): void => {
+    setOpen(false);
+    setQuery('');
+  };
+
+  return (
+    <Field {...field}>
+      <PickerBox
+        label={field.label}
+        error={field.error}
+        value={options.find(option => option.value === value)?.label}
+        placeholder={placeholder}
+        icon="chevron-down"
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        visible={open}
+        title={field.label}
+        onClose={close}
+        tall={options.length >= FINDER_FROM}
+      >
+        {options.length >= FINDER_FROM && (
+          <SearchBox value={query} onChangeText={setQuery} placeholder={t('kit.find')} />
+        )}
+        <View role="radiogroup" aria-label={field.label}>
+          {matches.slice(0, MOST_ROWS).map(option => (
+            <CheckRow
+              key={option.value}
+              role="radio"
+              label={option.label}
+              detail={option.detail}
+              checked={option.value === value}
+              onChange={() => {
+                onChange(option.value);
+                close();
+              }}
+            />
+          ))}
+        </View>
+        {matches.length === 0 && <Text tone="muted">{t('kit.nothingFound')}</Text>}
+        {matches.length > MOST_ROWS && (
+          <Text tone="muted">{t('kit.moreOptions', { number: matches.length - MOST_ROWS })}</Text>
+        )}
+      </Sheet>
+    </Field>
+  );
+}

@@ -1,0 +1,22 @@
+import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import type { FileKind, PickedFile } from './pickedFile';
+
+const accepted: Record<FileKind, string[]> = {
+  image: [types.images],
+  csv: [types.csv, types.plainText].flat(),
+};
+
+/** Asks for one file; null when the user backs out. */
+export async function pickFile(kind: FileKind): Promise<PickedFile | null> {
+  try {
+    const [{ uri, name, type }] = await pick({ type: accepted[kind] });
+    // React Native's FormData streams the file from its address and takes no real Blob.
+    const part = { uri, name: name ?? kind, type: type ?? 'application/octet-stream' };
+    return part as unknown as PickedFile;
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
+    }
+    throw error;
+  }
+}
