@@ -15,7 +15,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.mjs'],
+      files: ['*.js', '*.mjs'],
       parser: '@typescript-eslint/parser',
       env: { node: true },
     },

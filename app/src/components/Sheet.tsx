@@ -64,8 +64,8 @@ function Panel({ title, onClose, children, footer, action, tall }: SheetProps): 
   const translateY = useSlideIn(wide ? 16 : 320);
   return (
     <View
-      className={`flex-1 items-center bg-black/60 ${wide ? 'justify-center pb-6' : 'justify-end'}`}
-      style={{ paddingTop: insets.top + 24, paddingLeft: insets.left, paddingRight: insets.right }}
+      className={`flex-1 items-center bg-black/60 ${wide ? 'justify-center pb-12' : 'justify-end'}`}
+      style={{ paddingTop: insets.top + 48, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {/* Not a Pressable, which a browser would focus: the close button serves keyboards. */}
       <View

@@ -20,7 +20,7 @@ interface SwipeRowProps {
 export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
   // The buttons serve keyboards and screen readers, so the tiles answer to touch alone.
   const tiles = (_progress: unknown, _offset: unknown, row: SwipeableMethods): ReactElement => (
-    <View aria-hidden className="flex-row gap-2 pl-2">
+    <View aria-hidden className="flex-row gap-2 p-0.5 pl-2">
       {actions.map(({ label, icon, danger, onPress }) => (
         <View
           key={label}

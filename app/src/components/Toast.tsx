@@ -15,11 +15,18 @@ export interface ToastMessage {
 }
 
 interface ToastProps extends ToastMessage {
+  overSheet: boolean;
   onDismiss: () => void;
 }
 
-/** Sits under the header, where neither the keyboard nor a pinned button is. */
-export function Toast({ message, tone = 'good', action, onDismiss }: ToastProps): ReactElement {
+/** Sits under the header or above a sheet, where neither the keyboard nor a pinned button is. */
+export function Toast({
+  message,
+  tone = 'good',
+  action,
+  overSheet,
+  onDismiss,
+}: ToastProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const act = (): void => {
@@ -29,7 +36,7 @@ export function Toast({ message, tone = 'good', action, onDismiss }: ToastProps)
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-0 z-50 mt-16 items-center px-4"
+      className={`absolute inset-x-0 z-50 items-center px-4 ${overSheet ? 'mt-2' : 'mt-16'}`}
       style={{ top }}
     >
       <View className="w-full max-w-[480px] rounded-2xl" style={shadows.floating}>

@@ -66,7 +66,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   const outlets = useMemo(
     () => ({
-      toast: current && <Toast {...current} onDismiss={() => setCurrent(null)} />,
+      toast: current && (
+        <Toast {...current} overSheet={outletIds.length > 0} onDismiss={() => setCurrent(null)} />
+      ),
       topmost: outletIds.at(-1),
       register,
     }),
