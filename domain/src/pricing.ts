@@ -35,3 +35,16 @@ export function resolvePrice(
     ? { price: term.price, priceSource: 'contract' }
     : { price: listPrice, priceSource: 'list' };
 }
+
+export const termStatuses = ['upcoming', 'current', 'superseded', 'ended'] as const;
+
+/** How a term stands among all the terms for its product. */
+export function termStatus(
+  term: ContractTerm,
+  terms: readonly ContractTerm[],
+  today: Day,
+): (typeof termStatuses)[number] {
+  if (term.validFrom > today) return 'upcoming';
+  if (term.validTo !== null && term.validTo < today) return 'ended';
+  return termInForce(terms, today)?.validFrom === term.validFrom ? 'current' : 'superseded';
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { termStatuses } from '../pricing';
 import { reportAs } from '../problems';
 import { type Endpoint, staff } from './endpoint';
 import { dayField, idField, pageParams, priceField, text } from './fields';
@@ -13,7 +14,7 @@ const priceEntrySchema = z.object({
   price: money,
   validFrom: day,
   validTo: day.nullable(),
-  status: z.enum(['upcoming', 'current', 'superseded', 'ended']),
+  status: z.enum(termStatuses),
 });
 export type PriceEntry = z.infer<typeof priceEntrySchema>;
 

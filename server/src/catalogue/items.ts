@@ -1,0 +1,46 @@
+import { type Item, stockStateOf } from '@b2b/domain';
+import type { Selectable } from 'kysely';
+import type { Tables } from '../database/tables';
+import type { PriceOf } from '../pricing/ownPrices';
+
+export const itemColumns = [
+  'id',
+  'sku',
+  'name',
+  'brand',
+  'categoryId',
+  'unit',
+  'packSize',
+  'listPrice',
+  'vatRate',
+  'onHand',
+  'reserved',
+  'lowStockAt',
+  'archived',
+  'coverImageId',
+] as const;
+
+export type ItemRow = Pick<Selectable<Tables['products']>, (typeof itemColumns)[number]>;
+
+export function thumbnailUrlOf(imageId: string | null): string | null {
+  return imageId && `/images/${imageId}/thumbnail`;
+}
+
+export function toItem(row: ItemRow, priceOf: PriceOf): Item {
+  const { price, priceSource } = priceOf(row.id, row.listPrice);
+  return {
+    id: row.id,
+    sku: row.sku,
+    name: row.name,
+    brand: row.brand,
+    categoryId: row.categoryId,
+    unit: row.unit,
+    packSize: row.packSize,
+    price,
+    priceSource,
+    vatRate: row.vatRate,
+    stockState: stockStateOf(row),
+    archived: row.archived,
+    thumbnailUrl: thumbnailUrlOf(row.coverImageId),
+  };
+}

@@ -1,0 +1,71 @@
+import Sqlite from 'better-sqlite3';
+import { sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import type { ChangeEvent, ChangeFeed } from './events';
+import { groupCommitWriter } from './groupCommit';
+import { queryable } from './queryable';
+import { JSON_TYPE, runOn } from './sqliteConnection';
+import type { Database, Flavour } from './types';
+
+const sqliteFlavour: Flavour = {
+  createAdapter: () => new SqliteAdapter(),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createIntrospector: db => new SqliteIntrospector(db),
+  columnTypes: {
+    uuid: 'text',
+    decimal: 'text',
+    day: 'text',
+    instant: 'text',
+    json: JSON_TYPE,
+    bytes: 'blob',
+    serial: 'integer primary key',
+  },
+  isAnyOf: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${values}))`,
+};
+
+export function openSqlite(file: string, feed: ChangeFeed): Database {
+  const writing = new Sqlite(file);
+  writing.pragma('journal_mode = WAL');
+  // Not stored in the file: a reopened database falls back to NORMAL, which can lose commits.
+  writing.pragma('synchronous = FULL');
+  writing.pragma('foreign_keys = ON');
+  const writer = groupCommitWriter(writing);
+  const inTransaction = queryable(sqliteFlavour, runOn(writing));
+  // Its own connection, so that reads neither wait for a long write nor see half of one.
+  const reading = new Sqlite(file, { readonly: true });
+
+  return {
+    ...queryable(sqliteFlavour, runOn(reading)),
+    async transact(work) {
+      const events: ChangeEvent[] = [];
+      const result = await writer.write(() =>
+        work({
+          ...inTransaction,
+          // The one writer holds every row already.
+          lock: async () => {},
+          publish: event => void events.push(event),
+        }),
+      );
+      await feed.deliver(events);
+      return result;
+    },
+    subscribe: listener => feed.subscribe(listener),
+    async close() {
+      await writer.idle();
+      reading.close();
+      writing.close();
+    },
+  };
+}
+
+/** Claims a data folder until released or until this process ends, however it ends. */
+export function claimExclusively(lockFile: string): (() => void) | null {
+  const lock = new Sqlite(lockFile, { timeout: 1000 });
+  try {
+    lock.exec('begin exclusive');
+    return () => void lock.close();
+  } catch (error) {
+    lock.close();
+    if (error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY') return null;
+    throw error;
+  }
+}

@@ -1,0 +1,44 @@
+import type { Dialect, Kysely, QueryResult, RawBuilder } from 'kysely';
+import type { ChangeEvent, ChangeListener } from './events';
+import type { Tables } from './tables';
+
+export type ColumnKind = 'uuid' | 'decimal' | 'day' | 'instant' | 'json' | 'bytes' | 'serial';
+
+/** All that differs between SQLite and PostgreSQL in the text of a query. */
+export interface Flavour extends Omit<Dialect, 'createDriver'> {
+  /** `serial` is a whole definition, of a primary key that counts up. */
+  columnTypes: Record<ColumnKind, string>;
+  /** `column in (…)` with one parameter, so that it can be prepared and has no length limit. */
+  isAnyOf(column: string, values: readonly (string | number)[]): RawBuilder<boolean>;
+}
+
+/** Runs SQL. A `reusable` statement is prepared once per connection. */
+export type Run = <Row>(
+  text: string,
+  parameters: readonly unknown[],
+  reusable?: boolean,
+) => Promise<QueryResult<Row>>;
+
+export interface Queryable {
+  query: Kysely<Tables>;
+  flavour: Flavour;
+  run: Run;
+}
+
+/**
+ * Locks are taken in this order: installation, company, members, RFQs, order, products.
+ * Parse, hash and resize beforehand, since SQLite's other writers wait meanwhile.
+ */
+export interface Transaction extends Queryable {
+  /** Holds these rows until the transaction ends. */
+  lock(table: keyof Tables, ids: readonly (string | number)[]): Promise<void>;
+  /** Heard once the transaction has committed, and never otherwise. */
+  publish(event: ChangeEvent): void;
+}
+
+/** Reads committed data. Every write goes through `transact`. */
+export interface Database extends Queryable {
+  transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  subscribe(listener: ChangeListener): void;
+  close(): Promise<void>;
+}

@@ -1,0 +1,26 @@
+import { type Endpoints, type ReplyOf, roundUpToPack } from '@b2b/domain';
+import type { Caller } from '../accounts/caller';
+import { changedCart, readOffer, writeLine } from '../cart/editCart';
+import type { Transaction } from '../database/types';
+import { readOrderHead, readOrderLines } from './readOrders';
+
+type Outcome = ReplyOf<Endpoints['reorder']>;
+
+export async function reorder(tx: Transaction, caller: Caller, id: string): Promise<Outcome> {
+  const { seq } = await readOrderHead(tx, caller, id);
+  const skipped: Outcome['skipped'] = [];
+  const adjusted: Outcome['adjusted'] = [];
+  for (const { productId, sku, name, qty } of await readOrderLines(tx, seq)) {
+    const key = productId && { memberId: caller.id, productId };
+    const offer = key && (await readOffer(tx, key));
+    if (!key || !offer || offer.archived) {
+      skipped.push({ sku, name });
+      continue;
+    }
+    const wanted = (offer.qtyInCart ?? 0) + qty;
+    const orderable = roundUpToPack(wanted, offer.packSize);
+    if (orderable !== wanted) adjusted.push({ sku, name, qty: orderable });
+    await writeLine(tx, key, () => orderable);
+  }
+  return { cart: await changedCart(tx, caller), skipped, adjusted };
+}

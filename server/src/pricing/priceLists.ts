@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type BodyOf,
+  type ContractTerm,
+  type Day,
+  type Endpoints,
+  type Page,
+  type PriceEntry,
+  type QueryOf,
+  termStatus,
+} from '@b2b/domain';
+import { readCustomer } from '../accounts/companies';
+import { containsText, readPage } from '../database/queries';
+import type { Queryable, Transaction } from '../database/types';
+import { found, invalidField } from '../http/refusal';
+import { readTerms } from './ownPrices';
+
+export async function priceListIdOf(
+  { query }: Queryable,
+  companyId: string,
+): Promise<string | null> {
+  const customer = await query
+    .selectFrom('companies')
+    .select('priceListId')
+    .where('id', '=', companyId)
+    .where('kind', '=', 'customer')
+    .executeTakeFirst();
+  return found(customer).priceListId;
+}
+
+/** Holds a customer's price list for a change, making one if they have none. */
+export async function lockPriceList(tx: Transaction, companyId: string): Promise<string> {
+  await tx.lock('companies', [companyId]);
+  tx.publish({ type: 'prices_changed', companyId });
+  const existing = await priceListIdOf(tx, companyId);
+  if (existing) return existing;
+  const priceListId = randomUUID();
+  const { name } = await readCustomer(tx, companyId);
+  await tx.query.insertInto('priceLists').values({ id: priceListId, name }).execute();
+  await tx.query
+    .updateTable('companies')
+    .set({ priceListId })
+    .where('id', '=', companyId)
+    .execute();
+  return priceListId;
+}
+
+/** Each term replaces the one for the same product and start date. */
+export async function saveTerms(
+  tx: Transaction,
+  priceListId: string,
+  terms: readonly (ContractTerm & { productId: string })[],
+): Promise<void> {
+  await tx.query
+    .insertInto('priceEntries')
+    .values(terms.map(term => ({ priceListId, ...term })))
+    .onConflict(clash =>
+      clash.columns(['priceListId', 'productId', 'validFrom']).doUpdateSet(({ ref }) => ({
+        price: ref('excluded.price'),
+        validTo: ref('excluded.validTo'),
+      })),
+    )
+    .execute();
+}
+
+async function withStatus(
+  db: Queryable,
+  priceListId: string,
+  entries: readonly Omit<PriceEntry, 'status'>[],
+  today: Day,
+): Promise<PriceEntry[]> {
+  const termsOf = await readTerms(
+    db,
+    priceListId,
+    entries.map(entry => entry.productId),
+  );
+  return entries.map(entry => ({
+    ...entry,
+    status: termStatus(entry, termsOf.get(entry.productId) ?? [], today),
+  }));
+}
+
+export async function listPrices(
+  db: Queryable,
+  companyId: string,
+  { q, ...paging }: QueryOf<Endpoints['listPrices']>,
+  today: Day,
+): Promise<Page<PriceEntry>> {
+  const priceListId = await priceListIdOf(db, companyId);
+  if (!priceListId) return { items: [], total: 0, ...paging };
+  const page = await readPage(
+    db.query
+      .selectFrom('priceEntries')
+      .innerJoin('products', 'products.id', 'productId')
+      .select(['productId', 'sku', 'name', 'listPrice', 'price', 'validFrom', 'validTo'])
+      .where('priceListId', '=', priceListId)
+      .$if(q !== '', all =>
+        all.where(({ or }) => or([containsText('sku', q), containsText('name', q)])),
+      )
+      .orderBy('skuKey')
+      .orderBy('validFrom', 'desc'),
+    paging,
+  );
+  return { ...page, items: await withStatus(db, priceListId, page.items, today) };
+}
+
+export async function savePrice(
+  tx: Transaction,
+  companyId: string,
+  { validTo = null, ...fields }: BodyOf<Endpoints['savePrice']>,
+  today: Day,
+): Promise<PriceEntry> {
+  const priceListId = await lockPriceList(tx, companyId);
+  const product = await tx.query
+    .selectFrom('products')
+    .select(['sku', 'name', 'listPrice'])
+    .where('id', '=', fields.productId)
+    .executeTakeFirst();
+  if (!product) throw invalidField('productId', { kind: 'unknown' });
+  const term = { ...fields, validTo };
+  await saveTerms(tx, priceListId, [term]);
+  return (await withStatus(tx, priceListId, [{ ...product, ...term }], today))[0];
+}
+
+export async function deletePrice(
+  tx: Transaction,
+  companyId: string,
+  productId: string,
+  validFrom: Day,
+): Promise<void> {
+  const deleted = await tx.query
+    .deleteFrom('priceEntries')
+    .where('priceListId', '=', await lockPriceList(tx, companyId))
+    .where('productId', '=', productId)
+    .where('validFrom', '=', validFrom)
+    .returning('productId')
+    .executeTakeFirst();
+  found(deleted);
+}

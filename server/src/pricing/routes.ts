@@ -1,0 +1,17 @@
+import { endpoints } from '@b2b/domain';
+import { route } from '../http/route';
+import { deletePrice, listPrices, savePrice } from './priceLists';
+
+export const priceRoutes = [
+  route(endpoints.listPrices, ({ db, caller, params, query }) =>
+    listPrices(db, params.id, query, caller.today),
+  ),
+
+  route(endpoints.savePrice, ({ db, caller, params, body }) =>
+    db.transact(tx => savePrice(tx, params.id, body, caller.today)),
+  ),
+
+  route(endpoints.deletePrice, ({ db, params, query }) =>
+    db.transact(tx => deletePrice(tx, params.id, params.productId, query.validFrom)),
+  ),
+];
