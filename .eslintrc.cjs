@@ -10,7 +10,7 @@ module.exports = {
     'import/ignore': ['node_modules'],
   },
   rules: {
-    'no-void': ['error', { allowAsStatement: true }],
+    'no-void': 'off',
     'import/no-cycle': ['error', { ignoreExternal: true }],
   },
   overrides: [

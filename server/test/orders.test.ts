@@ -13,7 +13,8 @@ const stockOf = async ({ id }: { id: string }) => {
 };
 const advance = (id: string, state: 'confirmed' | 'shipped' | 'delivered', trackingNo?: string) =>
   staff.call('advanceOrder', { params: { id }, body: { state, trackingNo } });
-const edit = ({ id }: { id: string }, body: object) => staff.call('updateProduct', { params: { id }, body });
+const edit = ({ id }: { id: string }, body: object) =>
+  staff.call('updateProduct', { params: { id }, body });
 
 describe('placing an order', () => {
   it('copies the cart, takes the stock and empties the cart', async () => {
@@ -21,7 +22,12 @@ describe('placing an order', () => {
     const taxed = await staff.addProduct({ stockQty: 10 });
     const exempt = await staff.addProduct({ listPrice: '5', vatRate: '0' });
     const order = await buyer.order([taxed, 3], [exempt, 1]);
-    expect(order).toMatchObject({ state: 'submitted', subtotal: '35.00', vat: '7.50', total: '42.50' });
+    expect(order).toMatchObject({
+      state: 'submitted',
+      subtotal: '35.00',
+      vat: '7.50',
+      total: '42.50',
+    });
     expect(order.events).toMatchObject([{ state: 'submitted', byName: buyer.member.name }]);
     expect(await stockOf(taxed)).toEqual({ onHand: 10, stockQty: 7 });
     expect((await buyer.call('getCart')).lines).toEqual([]);
@@ -40,7 +46,10 @@ describe('placing an order', () => {
     expect((await buyer.call('listOrders')).total).toBe(1);
 
     const other = { ...request, body: { ...request.body, poRef: 'PO-2' } };
-    expect(await buyer.refusal('placeOrder', other)).toMatchObject({ status: 422, code: 'idempotency_key_reused' });
+    expect(await buyer.refusal('placeOrder', other)).toMatchObject({
+      status: 422,
+      code: 'idempotency_key_reused',
+    });
   });
 
   it.each([
@@ -54,7 +63,9 @@ describe('placing an order', () => {
     const product = await staff.addProduct();
     const { fingerprint } = await buyer.setLine(product.id, 6);
     await edit(product, change);
-    const refusal = await buyer.refusal('placeOrder', { body: { addressId: buyer.addressId, fingerprint } });
+    const refusal = await buyer.refusal('placeOrder', {
+      body: { addressId: buyer.addressId, fingerprint },
+    });
     expect(refusal).toMatchObject({ status: 409, code: 'cart_changed' });
     expect(refusal.details?.cart).toEqual(await buyer.call('getCart'));
   });
@@ -64,7 +75,9 @@ describe('placing an order', () => {
     const product = await staff.addProduct();
     const { fingerprint } = await buyer.setLine(product.id, 6);
     await edit(product, { onHand: 6 });
-    const order = await buyer.call('placeOrder', { body: { addressId: buyer.addressId, fingerprint } });
+    const order = await buyer.call('placeOrder', {
+      body: { addressId: buyer.addressId, fingerprint },
+    });
     expect(order.backorderLineCount).toBe(0);
   });
 
@@ -88,7 +101,10 @@ describe('placing an order', () => {
     const { lines } = await buyer.order([product, 10]);
     expect(lines).toMatchObject([{ backorder: true, backorderQty: 6 }]);
     expect((await stockOf(product)).stockQty).toBe(-6);
-    expect(await buyer.call('getProduct', { params: product })).toMatchObject({ stockQty: 0, stockState: 'out' });
+    expect(await buyer.call('getProduct', { params: product })).toMatchObject({
+      stockQty: 0,
+      stockState: 'out',
+    });
   });
 
   it('gives the last of the stock to one of two buyers', async () => {
@@ -97,7 +113,9 @@ describe('placing an order', () => {
     const carts = [await admin.setLine(product.id, 5), await buyer.setLine(product.id, 5)];
     const outcomes = await Promise.allSettled(
       [admin, buyer].map((person, index) =>
-        person.call('placeOrder', { body: { addressId: admin.addressId, fingerprint: carts[index].fingerprint } }),
+        person.call('placeOrder', {
+          body: { addressId: admin.addressId, fingerprint: carts[index].fingerprint },
+        }),
       ),
     );
     expect(outcomes.map(outcome => outcome.status).sort()).toEqual(['fulfilled', 'rejected']);
@@ -121,7 +139,11 @@ describe('approval', () => {
     await edit(product, { listPrice: '20', onHand: 10 });
 
     const approved = await admin.call('approveOrder', about);
-    expect(approved).toMatchObject({ state: 'submitted', total: '150.00', approvedBy: admin.member.id });
+    expect(approved).toMatchObject({
+      state: 'submitted',
+      total: '150.00',
+      approvedBy: admin.member.id,
+    });
     expect(approved.lines[0].backorderQty).toBe(2);
     expect(approved.events[1]).toMatchObject({ state: 'submitted', byName: admin.member.name });
     expect((await stockOf(product)).stockQty).toBe(-2);
@@ -134,7 +156,10 @@ describe('approval', () => {
 
   it('lets one of two racing decisions win, and names the state to the other', async () => {
     const { admin, about } = await pendingOrder();
-    const outcomes = await Promise.allSettled([admin.call('approveOrder', about), admin.call('rejectOrder', about)]);
+    const outcomes = await Promise.allSettled([
+      admin.call('approveOrder', about),
+      admin.call('rejectOrder', about),
+    ]);
     const { state, events } = await admin.call('getOrder', { params: about.params });
     expect(events).toHaveLength(2);
     expect(outcomes.filter(outcome => outcome.status === 'rejected')).toMatchObject([
@@ -163,7 +188,9 @@ describe('fulfilment', () => {
     await advance(id, 'shipped', 'JD0146');
     expect(await stockOf(product)).toEqual({ onHand: 26, stockQty: 26 });
     expect((await buyer.refusal('cancelOrder', { params: { id }, body: {} })).status).toBe(409);
-    expect((await advance(id, 'delivered')).events.map(event => [event.state, event.trackingNo])).toEqual([
+    expect(
+      (await advance(id, 'delivered')).events.map(event => [event.state, event.trackingNo]),
+    ).toEqual([
       ['submitted', null],
       ['confirmed', null],
       ['shipped', 'JD0146'],
@@ -176,7 +203,10 @@ describe('fulfilment', () => {
     const product = await staff.addProduct({ stockQty: 10 });
     const { id } = await buyer.order([product, 4]);
     await advance(id, 'confirmed');
-    const { events } = await buyer.call('cancelOrder', { params: { id }, body: { reason: 'Twice' } });
+    const { events } = await buyer.call('cancelOrder', {
+      params: { id },
+      body: { reason: 'Twice' },
+    });
     expect(events.at(-1)).toMatchObject({ state: 'cancelled', reason: 'Twice' });
     expect(await stockOf(product)).toEqual({ onHand: 10, stockQty: 10 });
   });
@@ -184,7 +214,11 @@ describe('fulfilment', () => {
 
 it("reorders what is still sold, at today's prices and packs", async () => {
   const { buyer } = await staff.addCustomer();
-  const [dearer, repacked, gone] = [await staff.addProduct(), await staff.addProduct(), await staff.addProduct()];
+  const [dearer, repacked, gone] = [
+    await staff.addProduct(),
+    await staff.addProduct(),
+    await staff.addProduct(),
+  ];
   const { id } = await buyer.order([dearer, 2], [repacked, 7], [gone, 1]);
   await edit(dearer, { listPrice: '11' });
   await edit(repacked, { packSize: 6 });
@@ -214,7 +248,10 @@ it("lists a buyer's own orders, and the company's for an admin", async () => {
   expect(await listed(admin, { sort: 'oldest' })).toEqual([byBuyer.id, byAdmin.id]);
   expect(await listed(admin, { scope: 'mine' })).toEqual([byAdmin.id]);
   expect(await listed(admin, { state: ['confirmed', 'shipped'] })).toEqual([byBuyer.id]);
-  expect(await admin.call('listOrders', { query: { pageSize: 1, page: 2 } })).toMatchObject({ total: 2, items: [{ id: byBuyer.id }] });
+  expect(await admin.call('listOrders', { query: { pageSize: 1, page: 2 } })).toMatchObject({
+    total: 2,
+    items: [{ id: byBuyer.id }],
+  });
   expect((await buyer.refusal('getOrder', { params: byAdmin })).status).toBe(404);
   expect((await other.admin.refusal('getOrder', { params: byAdmin })).status).toBe(404);
 });
