@@ -4,6 +4,7 @@ import { companyEndpoints } from './companies';
 import { orderEndpoints } from './orders';
 import { priceEndpoints } from './prices';
 import { productEndpoints } from './products';
+import { rfqEndpoints } from './rfqs';
 import { searchEndpoints } from './search';
 import { signInEndpoints } from './signIn';
 import { teamEndpoints } from './team';
@@ -18,6 +19,7 @@ export const endpoints = {
   ...priceEndpoints,
   ...cartEndpoints,
   ...orderEndpoints,
+  ...rfqEndpoints,
 };
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;
@@ -25,6 +27,7 @@ export type EndpointName = keyof Endpoints;
 export * from './cart';
 export * from './categories';
 export * from './companies';
+export type { Alternative, Mention, QuoteLine, Revision, TradeOff } from './comparison';
 export * from './endpoint';
 export * from './errors';
 export * from './fields';
@@ -33,6 +36,7 @@ export * from './orders';
 export * from './prices';
 export * from './products';
 export type { Page } from './replies';
+export * from './rfqs';
 export * from './search';
 export * from './signIn';
 export * from './team';

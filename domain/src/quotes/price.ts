@@ -1,0 +1,57 @@
+import type { QuoteFigures, QuoteLine } from '../api/comparison';
+import { type Money, type Rate, subtractMoney, sumMoney } from '../money';
+import { lineTotalOf, totalsOf } from '../totals';
+import type { AskedLine, OfferedLine } from './offer';
+
+export type PricedOffer = Pick<
+  QuoteFigures,
+  'total' | 'vat' | 'totalWithVat' | 'linesCovered' | 'complete' | 'saving' | 'savingLines'
+> & { lines: QuoteLine[] };
+
+export function sumOfLines(lines: readonly { lineTotal: Money }[]): Money {
+  return sumMoney(lines.map(line => line.lineTotal));
+}
+
+/** Adding up each rate's lines first gives the same VAT for one multiplication a rate. */
+function sumsByRate(
+  asked: readonly AskedLine[],
+  lines: readonly QuoteLine[],
+): { lineTotal: Money; vatRate: Rate }[] {
+  const linesAt = new Map<Rate, QuoteLine[]>();
+  for (const line of lines) {
+    const vatRate = line.vatRate ?? asked[line.rfqLineIndex].vatRate;
+    if (!linesAt.has(vatRate)) linesAt.set(vatRate, []);
+    linesAt.get(vatRate)?.push(line);
+  }
+  return [...linesAt].map(([vatRate, group]) => ({ vatRate, lineTotal: sumOfLines(group) }));
+}
+
+/**
+ * Gives the function that works out a quote's own figures, before any is marked `best`.
+ * It is also the running total of the quote form.
+ */
+export function offerPricer(
+  asked: readonly AskedLine[],
+): (offered: readonly OfferedLine[]) => PricedOffer {
+  const ownTotals = asked.map(({ qty, ownPrice }) => ownPrice && lineTotalOf(qty, ownPrice));
+  return offered => {
+    const lines = offered.map(({ rfqLineIndex, unitPrice, vatRate = null }) => {
+      const lineTotal = lineTotalOf(asked[rfqLineIndex].qty, unitPrice);
+      return { rfqLineIndex, unitPrice, vatRate, lineTotal, best: false };
+    });
+    const { subtotal, vat, total } = totalsOf(sumsByRate(asked, lines));
+    const atOwnPrices = lines.map(line => ownTotals[line.rfqLineIndex]).filter(own => own !== null);
+    const withoutOwnPrice = lines.filter(line => ownTotals[line.rfqLineIndex] === null);
+    const comparable = subtractMoney(subtotal, sumOfLines(withoutOwnPrice));
+    return {
+      lines,
+      total: subtotal,
+      vat,
+      totalWithVat: total,
+      linesCovered: lines.length,
+      complete: lines.length === asked.length,
+      saving: atOwnPrices.length > 0 ? subtractMoney(sumMoney(atOwnPrices), comparable) : null,
+      savingLines: atOwnPrices.length,
+    };
+  };
+}
