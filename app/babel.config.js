@@ -7,6 +7,7 @@ module.exports = api => ({
     ['module:react-native-dotenv', { path: path.join(__dirname, '.env'), quiet: true }],
     // zod uses `export * as`, which React Native's preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
-    'react-native-worklets/plugin',
+    // NativeWind's preset brings this one along.
+    ...(api.env('test') ? ['react-native-worklets/plugin'] : []),
   ],
 });
