@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { useFocused } from '../hooks/useFocused';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
@@ -15,15 +16,9 @@ interface SearchBoxProps extends InputProps {
   busy?: boolean;
 }
 
-export function SearchBox({
-  busy,
-  className,
-  onFocus,
-  onBlur,
-  ...input
-}: SearchBoxProps): ReactElement {
+export function SearchBox({ busy, className, ...input }: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
-  const [focused, setFocused] = useState(false);
+  const [focused, focusHandlers] = useFocused(input);
   return (
     <View
       className={twMerge(
@@ -44,15 +39,8 @@ export function SearchBox({
         autoComplete="off"
         enterKeyHint="search"
         className="flex-1 px-1"
-        onFocus={event => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={event => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
         {...input}
+        {...focusHandlers}
       />
       {input.value !== '' && (
         <IconButton

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFocused } from '../hooks/useFocused';
 import { Field, fieldFrame, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
@@ -18,12 +19,10 @@ export function TextField({
   className,
   suffix,
   secureTextEntry,
-  onFocus,
-  onBlur,
   ...input
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
-  const [focused, setFocused] = useState(false);
+  const [focused, focusHandlers] = useFocused(input);
   const [revealed, setRevealed] = useState(false);
   return (
     <Field label={label} error={error} hint={hint} className={className}>
@@ -35,16 +34,9 @@ export function TextField({
           secureTextEntry={secureTextEntry && !revealed}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={`flex-1 px-3.5 ${input.multiline ? 'min-h-24 py-3.5' : ''}`}
-          onFocus={event => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
           {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
           {...input}
+          {...focusHandlers}
         />
         {suffix ? (
           <Text tone="muted" className="pr-3.5">
