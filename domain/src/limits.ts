@@ -22,6 +22,7 @@ export const limits = {
   imagesPerProduct: 12,
   jsonBytes: MEGABYTE,
   csvBytes: 50 * MEGABYTE,
+  csvRows: 1_000_000,
   imageBytes: 10 * MEGABYTE,
   imagePixels: 50_000_000,
 } as const;

@@ -31,6 +31,7 @@ export const errorCodes = {
   paging_too_deep: [422, 'Only the first {{limit}} results can be paged. Narrow the search.'],
   image_unreadable: [422, 'Choose a JPEG, PNG, WebP, GIF or AVIF of up to 50 megapixels.'],
   too_many_images: [422, 'A product takes at most {{limit}} images.'],
+  import_refused: [422, 'The file has problems, so nothing was imported.'],
   cart_empty: [422, 'The cart is empty.'],
   cart_full: [422, 'A cart takes at most {{limit}} lines.'],
   too_many_quotes: [422, 'An RFQ takes at most {{limit}} quotes.'],

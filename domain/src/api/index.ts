@@ -1,6 +1,7 @@
 import { cartEndpoints } from './cart';
 import { categoryEndpoints } from './categories';
 import { companyEndpoints } from './companies';
+import { importEndpoints } from './imports';
 import { orderEndpoints } from './orders';
 import { priceEndpoints } from './prices';
 import { productEndpoints } from './products';
@@ -17,6 +18,7 @@ export const endpoints = {
   ...productEndpoints,
   ...searchEndpoints,
   ...priceEndpoints,
+  ...importEndpoints,
   ...cartEndpoints,
   ...orderEndpoints,
   ...rfqEndpoints,
@@ -31,6 +33,7 @@ export type { Alternative, Mention, QuoteLine, Revision, TradeOff } from './comp
 export * from './endpoint';
 export * from './errors';
 export * from './fields';
+export * from './imports';
 export * from './live';
 export * from './orders';
 export * from './prices';

@@ -20,7 +20,7 @@ import { readCategoryPath } from './categoryTree';
 import { readImageIds } from './images';
 import { itemColumns, toItem } from './items';
 
-type NewProduct = BodyOf<Endpoints['createProduct']>;
+export type NewProduct = BodyOf<Endpoints['createProduct']>;
 
 const refuseTakenSku = onClash(() => fieldTaken('sku_taken', 'sku'));
 

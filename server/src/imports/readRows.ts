@@ -1,0 +1,135 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import {
+  check,
+  type ColumnReader,
+  type ImportColumn,
+  type ImportReport,
+  limits,
+} from '@b2b/domain';
+import type { ColumnRule } from './columns';
+import { type Finding, type ProblemList, shortened } from './ProblemList';
+import { type CsvRecord, recordBatches } from './records';
+
+const ROWS_PREVIEWED = 10;
+
+/** What decoding leaves of bytes that are not in the encoding, and of UTF-16 read as anything else. */
+export const UNDECODED = /[\ufffd\0]/;
+
+export interface Table {
+  text: string;
+  delimiter: string;
+  header: CsvRecord;
+  /** Without the empty cells at the header's end. */
+  width: number;
+  columns: MappedColumn[];
+}
+
+export interface MappedColumn {
+  column: ImportColumn;
+  position: number;
+  rule: ColumnRule;
+  reader: ColumnReader | undefined;
+}
+
+export type Row<Values> = Values & { row: number };
+
+/** Skips the header wherever it comes again, as it does where exports were joined. */
+async function* dataBatches({ text, delimiter, header }: Table): AsyncGenerator<CsvRecord[]> {
+  const isData = ({ row, cells }: CsvRecord): boolean =>
+    row > header.row && header.cells.some((name, position) => name !== (cells[position] ?? ''));
+  for (const batch of recordBatches(text, delimiter)) {
+    yield batch.filter(isData);
+    await letOthersRun();
+  }
+}
+
+/** Shows each reader its whole column, and counts the rows. */
+async function survey(table: Table): Promise<number> {
+  let rowCount = 0;
+  for await (const batch of dataBatches(table)) {
+    for (const { position, reader } of table.columns) {
+      if (reader) for (const { cells } of batch) reader.observe(cells[position] ?? '');
+    }
+    rowCount += batch.length;
+    if (rowCount > limits.csvRows) break;
+  }
+  return rowCount;
+}
+
+function shapeProblem({ cells, hasBrokenQuotes }: CsvRecord, table: Table): Finding | undefined {
+  const undecoded = cells.findIndex(cell => UNDECODED.test(cell));
+  if (undecoded >= 0) {
+    const column = table.columns.find(({ position }) => position === undecoded)?.column;
+    return { kind: 'encoding', column, value: cells[undecoded] };
+  }
+  if (hasBrokenQuotes) return { kind: 'broken_quotes' };
+  const extra = cells.slice(table.header.cells.length).find(Boolean);
+  return extra === undefined ? undefined : { kind: 'extra_cells', value: extra };
+}
+
+function readCell(cell: string, { rule, reader }: MappedColumn): Finding | { parsed: unknown } {
+  const damage = rule.damageOf?.(cell);
+  if (damage) return { kind: damage };
+  const reading = reader?.read(cell);
+  if (rule.spelling && reading?.ok === false) {
+    if (reading.kind !== 'ambiguous') return { kind: rule.spelling.unreadable };
+    const [first, second] = reading.readings;
+    return { kind: rule.spelling.ambiguous, first, second };
+  }
+  const checked = check(rule.schema, reading?.ok ? reading.value : cell);
+  if (checked.ok) return { parsed: checked.value };
+  const [{ kind, limit }] = checked.problems;
+  return { kind, limit };
+}
+
+/** Adds the row's problems to the list, and gives nothing if it has any. */
+function readRow(record: CsvRecord, table: Table, problems: ProblemList): object | undefined {
+  const { row, cells } = record;
+  const misshapen = shapeProblem(record, table);
+  if (misshapen) return void problems.add({ ...misshapen, row });
+  const earlierProblems = problems.count;
+  const values: Record<string, unknown> = { row };
+  for (const mapped of table.columns) {
+    const { column, position } = mapped;
+    const value = cells[position];
+    if (value) {
+      const outcome = readCell(value, mapped);
+      if ('parsed' in outcome) values[column] = outcome.parsed;
+      else problems.add({ ...outcome, row, column, value });
+    } else if (column === 'sku') problems.add({ kind: 'required', row, column });
+  }
+  return problems.count === earlierProblems ? values : undefined;
+}
+
+function previewOf({ row, cells }: CsvRecord, table: Table): ImportReport['rows'][number] {
+  const values = table.columns.map(({ column, position, reader }) => {
+    const cell = cells[position] ?? '';
+    const reading = reader?.read(cell);
+    return [column, shortened(reading?.ok ? reading.value : cell)];
+  });
+  const shown = Array.from({ length: table.width }, (_, at) => shortened(cells[at] ?? ''));
+  return { row, cells: shown, values: Object.fromEntries(values) };
+}
+
+/** The table's good rows, and a preview. Once there are problems, it gives only the preview. */
+export async function readRows<Values>(
+  table: Table,
+  problems: ProblemList,
+): Promise<{ rows: Row<Values>[]; preview: ImportReport['rows'] }> {
+  const rowCount = await survey(table);
+  if (rowCount === 0) problems.add({ kind: 'no_rows' });
+  if (rowCount > limits.csvRows) problems.add({ kind: 'too_many_rows', limit: limits.csvRows });
+  const isReadable = problems.count === 0;
+  const rows: Row<Values>[] = [];
+  const preview: ImportReport['rows'] = [];
+  for await (const batch of dataBatches(table)) {
+    const previewed = batch.slice(0, ROWS_PREVIEWED - preview.length);
+    preview.push(...previewed.map(record => previewOf(record, table)));
+    if (!isReadable) break;
+    for (const record of batch) {
+      const row = readRow(record, table, problems);
+      if (row) rows.push(row as Row<Values>);
+    }
+  }
+  return { rows, preview };
+}
