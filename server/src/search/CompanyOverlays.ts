@@ -1,0 +1,114 @@
+import type { Day } from '@b2b/domain';
+import type { Caller } from '../accounts/caller';
+import type { ChangeEvent } from '../database/events';
+import type { Queryable } from '../database/types';
+import { readBought, readContractPrices } from './reads';
+import { Overlay } from './store/Overlay';
+import type { ProductIndex } from './store/ProductIndex';
+import { Turns } from './Turns';
+
+/** The companies that searched longest ago give way once all overlays together pass this. */
+const MEMORY_BYTES = 128 * 1024 * 1024;
+const BYTES_PER_PRICE = 60;
+const BYTES_PER_COMPANY = 4096;
+/** Past this many changed orders it is as cheap to read all of the company's purchases. */
+const MOST_CHANGED_ORDERS = 50;
+
+interface Entry {
+  overlay: Overlay;
+  turns: Turns;
+  /** The day and list of its prices; null when they must be read again. */
+  pricedFor: { today: Day; priceListId: string | null } | null;
+  /** Null when all purchases must be read. */
+  changedOrderIds: string[] | null;
+}
+
+/**
+ * Each company's overlay. An event only marks what is out of date, and the company's next search
+ * reads it, so that placing an order costs nothing here and midnight needs no timer.
+ */
+export class CompanyOverlays {
+  /** The latest used comes last. */
+  private readonly entries = new Map<string, Entry>();
+
+  constructor(
+    private readonly db: Queryable,
+    private readonly index: ProductIndex,
+  ) {}
+
+  follow(event: ChangeEvent): void {
+    if (event.type === 'missed') this.entries.clear();
+    else if (event.type === 'prices_changed') {
+      const entry = this.entries.get(event.companyId);
+      if (entry) entry.pricedFor = null;
+    } else if (event.type === 'order_state' && ['submitted', 'cancelled'].includes(event.state)) {
+      const entry = this.entries.get(event.owner.companyId);
+      if (
+        entry?.changedOrderIds &&
+        entry.changedOrderIds.push(event.orderId) > MOST_CHANGED_ORDERS
+      ) {
+        entry.changedOrderIds = null;
+      }
+    }
+  }
+
+  of(caller: Caller): Promise<Overlay> {
+    const { companyId, today, priceListId } = caller;
+    const entry = this.entries.get(companyId) ?? {
+      overlay: new Overlay(),
+      turns: new Turns(),
+      pricedFor: null,
+      changedOrderIds: null,
+    };
+    this.entries.delete(companyId);
+    this.entries.set(companyId, entry);
+    return entry.turns.take(async () => {
+      const isPriced =
+        entry.pricedFor?.today === today && entry.pricedFor.priceListId === priceListId;
+      if (isPriced && entry.changedOrderIds?.length === 0) return entry.overlay;
+      try {
+        if (!isPriced) await this.readPrices(entry, caller);
+        await this.readPurchases(entry, companyId);
+      } catch (error) {
+        Object.assign(entry, { pricedFor: null, changedOrderIds: null });
+        throw error;
+      }
+      this.evict();
+      return entry.overlay;
+    });
+  }
+
+  private async readPrices(entry: Entry, { today, priceListId }: Caller): Promise<void> {
+    entry.pricedFor = { today, priceListId };
+    const prices = new Map<number, number>();
+    for (const [seq, price] of priceListId
+      ? await readContractPrices(this.db, priceListId, today)
+      : []) {
+      const slot = this.index.slotOf(seq);
+      // Another process has made the product, and its event is still on the way.
+      if (slot === undefined) entry.pricedFor = null;
+      else prices.set(slot, price);
+    }
+    entry.overlay.setContractPrices(prices);
+  }
+
+  private async readPurchases(entry: Entry, companyId: string): Promise<void> {
+    const orderIds = entry.changedOrderIds ?? undefined;
+    if (orderIds?.length === 0) return;
+    entry.changedOrderIds = [];
+    for (const [seq, isBought] of await readBought(this.db, companyId, orderIds)) {
+      const slot = this.index.slotOf(seq);
+      if (slot === undefined) entry.changedOrderIds = null;
+      else entry.overlay.setBought(slot, isBought);
+    }
+  }
+
+  private evict(): void {
+    let bytes = 0;
+    for (const [companyId, { overlay }] of [...this.entries].reverse()) {
+      if (bytes > MEMORY_BYTES) this.entries.delete(companyId);
+      bytes +=
+        BYTES_PER_COMPANY + overlay.flags.length + overlay.contractPrices.size * BYTES_PER_PRICE;
+    }
+  }
+}

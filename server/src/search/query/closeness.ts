@@ -1,0 +1,71 @@
+import { isAtomToken, type WordIndex, wordOfToken } from '../store/WordIndex';
+import { phraseGradeAt } from './grade';
+import type { Matches } from './gather';
+import type { ResolvedTerm } from './resolve';
+import { Scratch } from './Scratch';
+
+const CLOSENESS_WORTH = 0.22;
+/** A match inside a word or a number says nothing about the words around it. */
+const LEAST_QUALITY = 0.5;
+/** By distance in words: in the typed order, and the other way round. */
+const IN_ORDER = [1, 1, 0.7, 0.5, 0.35, 0.25];
+const REVERSED = [1, 0.55, 0.4, 0.25];
+const FAR = -100;
+
+const termScratch = new Scratch(new Int32Array(0));
+
+/** Adds a bonus to the matches at these positions for typed neighbours that stand close together. */
+export function rewardCloseness(
+  { tokens, dictionary }: WordIndex,
+  terms: ResolvedTerm[],
+  { slots, scores }: Matches,
+  positions: readonly number[],
+): void {
+  const termsOfWord = termScratch.sized(dictionary.texts.length);
+  const groups = terms.map(term => term.groups.filter(group => group.quality >= LEAST_QUALITY));
+  groups.forEach((ofTerm, term) => {
+    for (const { words } of ofTerm) {
+      for (let at = 0; at < words.length; at++) termsOfWord[words[at]] |= 1 << term;
+    }
+  });
+  const phrases = terms.flatMap((each, term) => each.phrases.map(phrase => ({ term, phrase })));
+  const { values, starts, lengths } = tokens;
+  const seenAt = new Int32Array(terms.length + 1);
+  // Entry n is for terms n - 1 and n.
+  const closest = new Float64Array(terms.length + 1);
+
+  for (const match of positions) {
+    seenAt.fill(FAR);
+    closest.fill(0);
+    let position = 0;
+    for (let at = starts[slots[match]], end = at + lengths[slots[match]]; at < end; at++) {
+      const word = wordOfToken(values[at]);
+      if (isAtomToken(values[at])) position += word === 0 ? 2 : 1;
+      let hits = termsOfWord[word];
+      let inPhrase = 0;
+      for (let each = 0; each < phrases.length; each++) {
+        const { term, phrase } = phrases[each];
+        if (phrase.leading[0] === word && phraseGradeAt(values, at, end, phrase) > 0) {
+          inPhrase |= 1 << term;
+        }
+      }
+      for (hits |= inPhrase; hits !== 0; hits &= hits - 1) {
+        const term = 31 - Math.clz32(hits & -hits);
+        const after = term > 0 ? Math.max(0, position - seenAt[term - 1]) : IN_ORDER.length;
+        const before = Math.max(0, position - seenAt[term + 1]);
+        if (after < IN_ORDER.length) closest[term] = Math.max(closest[term], IN_ORDER[after]);
+        if (before < REVERSED.length) {
+          closest[term + 1] = Math.max(closest[term + 1], REVERSED[before]);
+        }
+        seenAt[term] = position + ((inPhrase >> term) & 1);
+      }
+    }
+    let sum = 0;
+    for (let pair = 1; pair < terms.length; pair++) sum += closest[pair];
+    scores[match] += (CLOSENESS_WORTH * sum) / (terms.length - 1);
+  }
+
+  for (const { words } of groups.flat()) {
+    for (let at = 0; at < words.length; at++) termsOfWord[words[at]] = 0;
+  }
+}

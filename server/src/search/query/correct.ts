@@ -1,0 +1,149 @@
+import { foldText } from '@b2b/domain';
+import distance from 'damerau-levenshtein';
+import type { ProductIndex } from '../store/ProductIndex';
+import { slotOfPosting } from '../store/WordIndex';
+import { gather, keepMatches } from './gather';
+import type { ResolvedTerm } from './resolve';
+import { Scratch } from './Scratch';
+
+export type IsVisible = (slot: number) => boolean;
+
+const SHORTEST_WORD = 3;
+/** A shorter word is one slip from too many others to be corrected without the rest agreeing. */
+const SHORTEST_ALONE = 4;
+const SHORTEST_WITH_TWO_SLIPS = 7;
+const SHORTEST_HALF = 3;
+
+/** Log-likelihood points for a candidate. */
+const Points = { fitsTheRest: 5, sameStart: 1.5, sameSound: 2, secondSlip: -4, split: -1 };
+
+const contextScratch = new Scratch(new Uint8Array(0));
+
+interface Candidate {
+  text: string;
+  points: number;
+  fitsTheRest: boolean;
+}
+
+/** What a correction is judged against: `context` marks the products that match the other words. */
+interface Evidence {
+  index: ProductIndex;
+  isVisible: IsVisible;
+  context: Uint8Array;
+}
+
+function isKnown(index: ProductIndex, term: ResolvedTerm, isVisible: IsVisible): boolean {
+  for (const { words, onlyInSku } of term.groups) {
+    for (let at = 0; !onlyInSku && at < words.length; at++) {
+      const postings = index.words.postings.get(words[at]);
+      if (postings.some(posting => isVisible(slotOfPosting(posting)))) return true;
+    }
+  }
+  const matches = gather(index, [term]);
+  keepMatches(matches, isVisible);
+  return matches.count > 0;
+}
+
+function weigh({ index, isVisible, context }: Evidence, word: number): Candidate | undefined {
+  let uses = 0;
+  let usesInContext = 0;
+  for (const posting of index.words.postings.get(word)) {
+    if (!isVisible(slotOfPosting(posting))) continue;
+    uses++;
+    usesInContext += context[slotOfPosting(posting)];
+  }
+  if (uses === 0) return undefined;
+  const fitsTheRest = usesInContext > 0;
+  const points =
+    Math.log(uses) / 2 + (fitsTheRest ? Points.fitsTheRest + Math.log(usesInContext) : 0);
+  return { text: index.words.dictionary.texts[word], points, fitsTheRest };
+}
+
+const consonantsOf = (word: string): string =>
+  word.replace(/(?!^)[aeiouy]/g, '').replace(/(.)\1+/g, '$1');
+const sortedLetters = (word: string): string => [...word].sort().join('');
+
+/** Wrong vowels, doubled letters and swapped neighbours are the commonest slips. */
+function likenessOf(typed: string, word: string): number {
+  const soundsAlike =
+    consonantsOf(typed) === consonantsOf(word) || sortedLetters(typed) === sortedLetters(word);
+  return (soundsAlike ? Points.sameSound : 0) + (typed[0] === word[0] ? Points.sameStart : 0);
+}
+
+function respellings(evidence: Evidence, typed: string, slips: number): Candidate[] {
+  const { dictionary } = evidence.index.words;
+  return dictionary.lookalikesOf(typed, slips).flatMap(word => {
+    const text = dictionary.texts[word];
+    if (slips > 1 && text[0] !== typed[0] && text[1] !== typed[1]) return [];
+    const candidate = distance(typed, text).steps === slips && weigh(evidence, word);
+    if (!candidate) return [];
+    const points = candidate.points + likenessOf(typed, text) + (slips - 1) * Points.secondSlip;
+    return [{ ...candidate, points }];
+  });
+}
+
+function splits(evidence: Evidence, typed: string): Candidate[] {
+  const found: Candidate[] = [];
+  for (let at = SHORTEST_HALF; at <= typed.length - SHORTEST_HALF; at++) {
+    const words = [typed.slice(0, at), typed.slice(at)].map(half =>
+      evidence.index.words.dictionary.find(half),
+    );
+    const [first, second] = words.every(Boolean)
+      ? words.map(word => weigh(evidence, word ?? 0))
+      : [];
+    if (!first || !second) continue;
+    found.push({
+      text: `${first.text} ${second.text}`,
+      points: Math.min(first.points, second.points) + Points.split,
+      fitsTheRest: first.fitsTheRest && second.fitsTheRest,
+    });
+  }
+  return found;
+}
+
+function correctionOf(evidence: Evidence, typed: string, hasContext: boolean): string | undefined {
+  let candidates = [...respellings(evidence, typed, 1), ...splits(evidence, typed)];
+  const isSettled = (): boolean => candidates.some(each => each.fitsTheRest || !hasContext);
+  if (!isSettled() && typed.length > SHORTEST_ALONE && typed.endsWith('s')) {
+    candidates.push(...respellings(evidence, typed.slice(0, -1), 1));
+  }
+  if (!isSettled() && typed.length >= SHORTEST_WITH_TWO_SLIPS) {
+    candidates.push(...respellings(evidence, typed, 2));
+  }
+  if (typed.length < SHORTEST_ALONE) candidates = candidates.filter(each => each.fitsTheRest);
+  return candidates.sort((a, b) => b.points - a.points || (a.text < b.text ? -1 : 1))[0]?.text;
+}
+
+/** Replaces whole words, and leaves the rest of the query as it was typed. */
+function respell(typed: string, corrections: Map<string, string>): string {
+  return typed.replace(
+    /[\p{L}\p{M}]+(?:['’]\p{L}+)*/gu,
+    word => corrections.get(foldText(word).replaceAll("'", ''))?.normalize('NFC') ?? word,
+  );
+}
+
+/** The query with each word that matches nothing corrected, or null if none could be. */
+export function correctQuery(
+  index: ProductIndex,
+  typed: string,
+  terms: ResolvedTerm[],
+  isVisible: IsVisible,
+): string | null {
+  const unknown = terms.filter(term => !isKnown(index, term, isVisible));
+  const misspelt = unknown
+    .map(({ term }) => term)
+    .filter(({ kind, text }) => kind === 'word' && text.length >= SHORTEST_WORD);
+  if (misspelt.length === 0) return null;
+  const rest = terms.filter(term => !unknown.includes(term) && term.term.kind !== 'filler');
+  const { slots, count } = gather(index, rest);
+  const context = contextScratch.sized(index.size);
+  for (let at = 0; at < count; at++) context[slots[at]] = 1;
+  const corrections = new Map<string, string>();
+  for (const { text } of misspelt) {
+    const correction = correctionOf({ index, isVisible, context }, text, count > 0);
+    if (correction) corrections.set(text, correction);
+  }
+  for (let at = 0; at < count; at++) context[slots[at]] = 0;
+  const corrected = respell(typed, corrections);
+  return corrected === typed ? null : corrected;
+}

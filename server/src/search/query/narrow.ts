@@ -1,0 +1,69 @@
+import type { Overlay } from '../store/Overlay';
+import { Flag, type ProductIndex } from '../store/ProductIndex';
+import type { Matches } from './gather';
+import { Scratch } from './Scratch';
+
+export interface Filters {
+  categoryId?: string | undefined;
+  brand: readonly string[];
+  inStock: boolean;
+  contract: boolean;
+  bought: boolean;
+  includeArchived: boolean;
+}
+
+/** By code: how many matches pass every filter but the facet's own. Reused by the next search. */
+export interface Tallies {
+  brands: Int32Array;
+  categories: Int32Array;
+}
+
+const brandScratch = new Scratch(new Int32Array(0));
+const categoryScratch = new Scratch(new Int32Array(0));
+
+function chosenBrands({ brands }: ProductIndex, names: readonly string[]): Uint8Array {
+  const chosen = new Uint8Array(brands.byCode.length);
+  for (const name of names) {
+    const code = brands.find(name);
+    if (code !== undefined) chosen[code] = 1;
+  }
+  return chosen;
+}
+
+/** Drops the matches that the filters hide, and counts both facets in the same pass. */
+export function narrow(
+  index: ProductIndex,
+  matches: Matches,
+  filters: Filters,
+  overlay: Overlay,
+): Tallies {
+  const { flags, brandCodes, categoryCodes } = index;
+  const { count, slots, scores } = matches;
+  const brands = brandScratch.sized(index.brands.byCode.length).fill(0);
+  const categories = categoryScratch.sized(index.categories.nodes.length).fill(0);
+  const isChosenBrand = filters.brand.length > 0 ? chosenBrands(index, filters.brand) : null;
+  const isInCategory = filters.categoryId ? index.categories.subtreeOf(filters.categoryId) : null;
+  const needed =
+    (filters.inStock ? Flag.inStock : 0) |
+    (filters.contract ? Flag.contract : 0) |
+    (filters.bought ? Flag.bought : 0);
+  const judged = needed | (filters.includeArchived ? 0 : Flag.archived);
+  const own = overlay.flags;
+  let kept = 0;
+  for (let at = 0; at < count; at++) {
+    const slot = slots[at];
+    if (((flags[slot] | (slot < own.length ? own[slot] : 0)) & judged) !== needed) continue;
+    const brand = brandCodes[slot];
+    const category = categoryCodes[slot];
+    const passesBrand = isChosenBrand === null || isChosenBrand[brand] === 1;
+    const passesCategory = isInCategory === null || isInCategory[category] === 1;
+    if (passesCategory) brands[brand]++;
+    if (passesBrand) categories[category]++;
+    if (passesBrand && passesCategory) {
+      slots[kept] = slot;
+      scores[kept++] = scores[at];
+    }
+  }
+  matches.count = kept;
+  return { brands, categories };
+}

@@ -1,0 +1,112 @@
+import { type ProductSort, skuKeyOf } from '@b2b/domain';
+import type { Overlay } from '../store/Overlay';
+import { Flag, type ProductIndex } from '../store/ProductIndex';
+import { placeOfPosting, slotOfPosting } from '../store/WordIndex';
+import { Place } from '../text/productWords';
+import type { ParsedQuery } from '../text/queryTerms';
+import { rewardCloseness } from './closeness';
+import type { Matches } from './gather';
+import type { ResolvedTerm } from './resolve';
+import { Scratch } from './Scratch';
+import { bestOf, keepFirst, orderOf } from './top';
+
+/** Closeness is judged for this many of the best matches, whichever page is asked for. */
+const CLOSENESS_WINDOW = 120;
+
+const lengthPenalty = Float64Array.from({ length: 256 }, (_, words) => 0.07 * Math.log(3 + words));
+
+/** By flags. Together they are worth a few words of name length, so they only break near ties. */
+const preference = Float64Array.from(
+  { length: 16 },
+  (_, flags) =>
+    (flags & Flag.bought ? 0.028 : 0) +
+    (flags & Flag.contract ? 0.014 : 0) +
+    (flags & Flag.inStock ? 0.007 : 0) -
+    (flags & Flag.archived ? 0.05 : 0),
+);
+
+/** Each SKU tier outranks any score below it. */
+const Tier = { prefix: 1, alike: 2, exact: 3 };
+const TIER_WORTH = 10;
+const tierScratch = new Scratch(new Uint8Array(0));
+
+function skusStartingWith(index: ProductIndex, query: ParsedQuery): number[] {
+  const { postings, dictionary } = index.words;
+  const words = dictionary.grams.startingWith(query.bare);
+  const { values, starts, lengths } = postings;
+  const slots: number[] = [];
+  for (let each = 0; each < words.length; each++) {
+    for (let at = starts[words[each]], end = at + lengths[words[each]]; at < end; at++) {
+      if (placeOfPosting(values[at]) === Place.sku) slots.push(slotOfPosting(values[at]));
+    }
+  }
+  if (!query.isShortSize) return slots;
+  const typed = skuKeyOf(query.typed);
+  return slots.filter(slot => index.skuKeys[slot].startsWith(typed));
+}
+
+export function raiseSkuMatches(index: ProductIndex, query: ParsedQuery, matches: Matches): void {
+  const prefixed = /\d/.test(query.bare) ? skusStartingWith(index, query) : [];
+  const { alike, exact } = index.findSku(query.typed);
+  if (prefixed.length + alike.length === 0) return;
+  const tiers = tierScratch.sized(index.size);
+  for (const slot of prefixed) tiers[slot] = Tier.prefix;
+  for (const slot of query.isShortSize ? [] : alike) tiers[slot] = Tier.alike;
+  if (exact !== undefined) tiers[exact] = Tier.exact;
+  const { count, slots, scores } = matches;
+  for (let at = 0; at < count; at++) scores[at] += tiers[slots[at]] * TIER_WORTH;
+  for (const slot of prefixed) tiers[slot] = 0;
+  for (const slot of alike) tiers[slot] = 0;
+}
+
+export interface Ranking {
+  sort: ProductSort;
+  overlay: Overlay;
+  /** None when browsing. */
+  terms: ResolvedTerm[];
+}
+
+function scoreForSort(index: ProductIndex, matches: Matches, ranking: Ranking): void {
+  const { count, slots, scores } = matches;
+  const { flags, listPrices, nameLengths, nameLeads } = index;
+  const { sort, terms, overlay } = ranking;
+  const own = overlay.flags;
+  if (sort === 'name') {
+    for (let at = 0; at < count; at++) scores[at] = -nameLeads[slots[at]];
+  } else if (sort === 'relevance') {
+    const lengthMatters = terms.length > 0;
+    for (let at = 0; at < count; at++) {
+      const slot = slots[at];
+      scores[at] += preference[flags[slot] | (slot < own.length ? own[slot] : 0)];
+      if (lengthMatters) scores[at] -= lengthPenalty[nameLengths[slot]];
+    }
+  } else {
+    const direction = sort === 'price' ? -1 : 1;
+    for (let at = 0; at < count; at++) {
+      const slot = slots[at];
+      const hasContract = slot < own.length && (own[slot] & Flag.contract) !== 0;
+      const contractPrice = hasContract ? overlay.contractPrices.get(slot) : undefined;
+      scores[at] = direction * (contractPrice ?? listPrices[slot]);
+    }
+  }
+}
+
+/** The slots of the first `wanted` matches, in order. */
+export function rank(
+  index: ProductIndex,
+  matches: Matches,
+  ranking: Ranking,
+  wanted: number,
+): number[] {
+  scoreForSort(index, matches, ranking);
+  const order = orderOf(index, matches);
+  let best: number[] | undefined;
+  if (ranking.sort === 'relevance' && ranking.terms.length > 1 && matches.count > 1) {
+    const window = bestOf(matches, CLOSENESS_WINDOW, order);
+    rewardCloseness(index.words, ranking.terms, matches, window);
+    // The bonus only ever raises a score, so the window stays ahead of the rest.
+    if (wanted <= CLOSENESS_WINDOW) best = keepFirst(window, wanted, order);
+  }
+  best ??= bestOf(matches, wanted, order);
+  return best.sort(order).map(at => matches.slots[at]);
+}

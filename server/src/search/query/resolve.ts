@@ -1,0 +1,159 @@
+import type { Dictionary } from '../store/Dictionary';
+import type { ProductIndex } from '../store/ProductIndex';
+import type { WordIndex } from '../store/WordIndex';
+import { germanSingularOf, isSameWord, meaningOf } from '../text/meaning';
+import type { Reading, Term } from '../text/queryTerms';
+import { KEY_MARK } from '../text/units';
+
+/** Dictionary words that match a term equally well. */
+export interface WordGroup {
+  words: ArrayLike<number>;
+  quality: number;
+  onlyInSku: boolean;
+}
+
+/** Words that match a term when they stand in a row. */
+export interface Phrase {
+  leading: number[];
+  /** How well the phrase matches if it ends in this word; 0 for not at all. */
+  qualityOfLast: (word: number) => number;
+  /** Every product that holds the phrase holds one of these. */
+  anchors: ArrayLike<number>;
+}
+
+export interface ResolvedTerm {
+  term: Term;
+  groups: WordGroup[];
+  phrases: Phrase[];
+  /** How many postings its words have. */
+  cost: number;
+  /** Higher for a rarer term. */
+  weight: number;
+}
+
+const Quality = {
+  otherSpelling: 0.97,
+  kin: 0.72,
+  wordStart: 0.58,
+  insideWord: 0.3,
+  numberStart: 0.36,
+  insideNumber: 0.2,
+  partOfSku: 0.6,
+};
+const FILLER_WEIGHT = 0.12;
+const HEAD_WEIGHT = 1.25;
+const LONGEST_JOINED_WORD = 30;
+
+export function postingCount({ postings }: WordIndex, words: ArrayLike<number>): number {
+  let count = 0;
+  for (let at = 0; at < words.length; at++) count += postings.lengths[words[at]];
+  return count;
+}
+
+function wholeWords(dictionary: Dictionary, text: string): { same: number[]; kin: number[] } {
+  const meaning = meaningOf(text);
+  const found = { same: [] as number[], kin: [] as number[] };
+  for (const word of meaning ? dictionary.withMeaning(meaning) : []) {
+    const other = dictionary.texts[word];
+    if (other !== text) found[isSameWord(text, other) ? 'same' : 'kin'].push(word);
+  }
+  const singular = dictionary.find(germanSingularOf(text) ?? '');
+  if (singular) found.kin.push(singular);
+  return found;
+}
+
+function groupsOf(dictionary: Dictionary, reading: Reading & { text: string }): WordGroup[] {
+  const { text, match } = reading;
+  const groups: WordGroup[] = [];
+  const add = (words: ArrayLike<number>, quality: number): void => {
+    if (words.length === 0) return;
+    groups.push({ words, quality: quality * reading.quality, onlyInSku: match === 'partOfSku' });
+  };
+  const exact = dictionary.find(text);
+  if (exact) add([exact], 1);
+  if (text.startsWith(KEY_MARK)) return groups;
+  if (match === 'partOfSku') {
+    add(dictionary.grams.startingWith(text), Quality.partOfSku);
+    add(dictionary.grams.holding(text), Quality.partOfSku);
+    return groups;
+  }
+  const { same, kin } = wholeWords(dictionary, text);
+  add(same, Quality.otherSpelling);
+  add(kin, Quality.kin);
+  if (match === 'whole') return groups;
+  // 12 is no closer to 120 than to any other number, while "dril" is most of "drill".
+  const isNumber = /\d$/.test(text);
+  add(dictionary.grams.startingWith(text), isNumber ? Quality.numberStart : Quality.wordStart);
+  if (match === 'part' && text.length > 1) {
+    add(dictionary.grams.holding(text), isNumber ? Quality.insideNumber : Quality.insideWord);
+  }
+  return groups;
+}
+
+function newPhrase(
+  index: WordIndex,
+  leading: number[],
+  lastWords: ArrayLike<number>,
+  qualityOfLast: Phrase['qualityOfLast'],
+): Phrase[] {
+  if (lastWords.length === 0) return [];
+  const { lengths } = index.postings;
+  const rarest = leading.reduce((best, word) => (lengths[word] < lengths[best] ? word : best));
+  const isLastRarer =
+    lastWords.length < lengths[rarest] && postingCount(index, lastWords) < lengths[rarest];
+  return [{ leading, qualityOfLast, anchors: isLastRarer ? lastWords : [rarest] }];
+}
+
+/** Finds "DW 745" for "dw745". */
+function spacedPhrase(index: WordIndex, texts: string[], quality: number): Phrase[] {
+  const { dictionary } = index;
+  const last = texts[texts.length - 1];
+  const leading = texts.slice(0, -1).map(text => dictionary.find(text) ?? 0);
+  if (leading.length === 0 || leading.includes(0)) return [];
+  return newPhrase(index, leading, dictionary.grams.startingWith(last), word => {
+    const text = dictionary.texts[word];
+    if (text === last) return quality * Quality.otherSpelling;
+    return text.startsWith(last) ? quality * Quality.numberStart : 0;
+  });
+}
+
+/** Finds "tool box" for "toolboxes". */
+function splitPhrases(index: WordIndex, text: string): Phrase[] {
+  const { dictionary } = index;
+  const phrases: Phrase[] = [];
+  for (let at = 2; at <= text.length - 2 && text.length <= LONGEST_JOINED_WORD; at++) {
+    const first = dictionary.find(text.slice(0, at));
+    if (!first) continue;
+    const rest = text.slice(at);
+    const lastWords = [dictionary.find(rest) ?? [], wholeWords(dictionary, rest).same].flat();
+    const qualityOfLast = (word: number): number =>
+      lastWords.includes(word) ? Quality.otherSpelling : 0;
+    phrases.push(...newPhrase(index, [first], lastWords, qualityOfLast));
+  }
+  return phrases;
+}
+
+/** Looks a term's readings up in the dictionary, and weighs the term by how rare it is. */
+export function resolveTerm({ words, size }: ProductIndex, term: Term): ResolvedTerm {
+  const groups: WordGroup[] = [];
+  const phrases = term.kind === 'word' ? splitPhrases(words, term.text) : [];
+  for (const reading of term.readings) {
+    if (reading.match === 'phrase') {
+      phrases.push(...spacedPhrase(words, reading.texts, reading.quality));
+    } else groups.push(...groupsOf(words.dictionary, reading));
+  }
+  let cost = 0;
+  let frequency = 1;
+  for (const group of groups) {
+    const count = postingCount(words, group.words);
+    cost += count;
+    frequency += count * group.quality ** 3;
+  }
+  for (const { anchors } of phrases) {
+    const count = postingCount(words, anchors);
+    cost += count;
+    frequency += count / 10;
+  }
+  const emphasis = term.kind === 'filler' ? FILLER_WEIGHT : term.isHead ? HEAD_WEIGHT : 1;
+  return { term, groups, phrases, cost, weight: emphasis * Math.log(2 + size / frequency) };
+}

@@ -1,0 +1,104 @@
+import type { ProductSort } from '@b2b/domain';
+import type { Overlay } from '../store/Overlay';
+import { Flag, type ProductIndex } from '../store/ProductIndex';
+import { type ParsedQuery, parseQuery } from '../text/queryTerms';
+import { correctQuery, type IsVisible } from './correct';
+import { type Facets, facetsOf } from './facets';
+import { allProducts, gather, keepMatches, type Matches } from './gather';
+import { type Filters, narrow } from './narrow';
+import { raiseSkuMatches, rank } from './rank';
+import { type ResolvedTerm, resolveTerm } from './resolve';
+import { gatherSimilar } from './similar';
+
+export interface SearchRequest extends Filters {
+  q: string;
+  findBrand: string;
+  sort: ProductSort;
+  page: number;
+  pageSize: number;
+}
+
+/** Products are given by slot. */
+export interface SearchResult {
+  slots: number[];
+  similar: number[];
+  exactSku: number | undefined;
+  total: number;
+  correctedQuery: string | null;
+  filtersHideMatches: boolean;
+  facets: Facets;
+}
+
+const SHORTEST_QUERY = 2;
+const ENOUGH_MATCHES = 10;
+
+interface Found {
+  /** Null when browsing. */
+  query: ParsedQuery | null;
+  terms: ResolvedTerm[];
+  matches: Matches;
+  exactSku?: number | undefined;
+}
+
+function find(index: ProductIndex, typed: string, isVisible: IsVisible): Found {
+  const query = parseQuery(typed);
+  const terms = query.terms.map(term => resolveTerm(index, term));
+  const matches = gather(index, terms);
+  const { exact } = index.findSku(typed);
+  if (exact === undefined || !isVisible(exact)) return { query, terms, matches };
+  // However oddly a SKU is spelled, typing it finds it.
+  if (!matches.slots.subarray(0, matches.count).includes(exact)) {
+    matches.slots[matches.count] = exact;
+    matches.scores[matches.count++] = 0;
+  }
+  return { query, terms, matches, exactSku: exact };
+}
+
+function hasVisible({ count, slots }: Matches, isVisible: IsVisible): boolean {
+  for (let at = 0; at < count; at++) if (isVisible(slots[at])) return true;
+  return false;
+}
+
+function findCorrected(index: ProductIndex, typed: string, isVisible: IsVisible): Found {
+  if (typed.length < SHORTEST_QUERY) return { query: null, terms: [], matches: allProducts(index) };
+  const found = find(index, typed, isVisible);
+  if (hasVisible(found.matches, isVisible)) return found;
+  const corrected = correctQuery(index, typed, found.terms, isVisible);
+  if (corrected === null) return { ...found, matches: { ...found.matches, count: 0 } };
+  // A corrected word must not open a product as if its SKU had been scanned.
+  return { ...find(index, corrected, isVisible), exactSku: undefined };
+}
+
+export function search(
+  index: ProductIndex,
+  request: SearchRequest,
+  overlay: Overlay,
+): SearchResult {
+  const { q, sort, page, pageSize } = request;
+  const isVisible: IsVisible = slot =>
+    request.includeArchived || (index.flags[slot] & Flag.archived) === 0;
+  const { query, terms, matches, exactSku } = findCorrected(index, q, isVisible);
+  const hasMatches = hasVisible(matches, isVisible);
+  const facets = facetsOf(index, narrow(index, matches, request, overlay), request);
+  const total = matches.count;
+  if (query && sort === 'relevance') raiseSkuMatches(index, query, matches);
+  const ranked = rank(index, matches, { sort, overlay, terms }, page * pageSize);
+
+  let similar: number[] = [];
+  const room = Math.min(ENOUGH_MATCHES, pageSize) - total;
+  if (query && terms.length > 0 && page === 1 && room > 0 && exactSku === undefined) {
+    const others = gatherSimilar(index, query, terms);
+    narrow(index, others, request, overlay);
+    if (total > 0) keepMatches(others, slot => !ranked.includes(slot));
+    similar = rank(index, others, { sort: 'relevance', overlay, terms }, room);
+  }
+  return {
+    slots: ranked.slice((page - 1) * pageSize),
+    similar,
+    exactSku,
+    total,
+    correctedQuery: query && query.typed !== q ? query.typed : null,
+    filtersHideMatches: hasMatches && total === 0,
+    facets,
+  };
+}

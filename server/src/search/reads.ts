@@ -1,0 +1,126 @@
+import {
+  type ContractTerm,
+  type Day,
+  type OrderState,
+  stockStateOf,
+  termInForce,
+} from '@b2b/domain';
+import type { Selectable } from 'kysely';
+import { itemColumns } from '../catalogue/items';
+import { prepared } from '../database/prepared';
+import type { Tables } from '../database/tables';
+import type { Queryable } from '../database/types';
+import type { IndexedProduct } from './store/ProductIndex';
+
+const stockColumns = ['seq', 'onHand', 'reserved', 'lowStockAt'] as const;
+const indexedColumns = [
+  ...stockColumns,
+  'sku',
+  'name',
+  'brand',
+  'categoryId',
+  'listPrice',
+  'archived',
+] as const;
+
+type Row<Columns extends readonly (keyof Tables['products'])[]> = Pick<
+  Selectable<Tables['products']>,
+  Columns[number]
+>;
+
+const isInStock = (row: Row<typeof stockColumns>): boolean => stockStateOf(row) !== 'out';
+
+function toIndexed(row: Row<typeof indexedColumns>): IndexedProduct {
+  const { seq, sku, name, brand, categoryId, archived } = row;
+  const listPrice = Number(row.listPrice);
+  return { seq, sku, name, brand, categoryId, listPrice, inStock: isInStock(row), archived };
+}
+
+export async function readProductsAfter(
+  { query }: Queryable,
+  seq: number,
+  limit: number,
+): Promise<IndexedProduct[]> {
+  const products = query.selectFrom('products').select(indexedColumns).where('seq', '>', seq);
+  return (await products.orderBy('seq').limit(limit).execute()).map(toIndexed);
+}
+
+export async function readProductsBy(
+  { query, flavour }: Queryable,
+  column: 'id' | 'seq',
+  keys: readonly (string | number)[],
+): Promise<IndexedProduct[]> {
+  const products = query.selectFrom('products').select(indexedColumns);
+  return (await products.where(flavour.isAnyOf(column, keys)).execute()).map(toIndexed);
+}
+
+const selectStock = prepared(({ query, flavour }, args: { ids: readonly string[] }) =>
+  query.selectFrom('products').select(stockColumns).where(flavour.isAnyOf('id', args.ids)),
+);
+
+export async function readInStock(
+  db: Queryable,
+  ids: readonly string[],
+): Promise<[seq: number, inStock: boolean][]> {
+  return (await selectStock(db, { ids })).map(row => [row.seq, isInStock(row)]);
+}
+
+export const selectItems = prepared(({ query, flavour }, args: { seqs: readonly number[] }) =>
+  query
+    .selectFrom('products')
+    .select(['seq', ...itemColumns])
+    .where(flavour.isAnyOf('seq', args.seqs)),
+);
+
+/** By product `seq`: the prices of a list that are in force on the day. */
+export async function readContractPrices(
+  { query }: Queryable,
+  priceListId: string,
+  today: Day,
+): Promise<Map<number, number>> {
+  const terms = await query
+    .selectFrom('priceEntries')
+    .innerJoin('products', 'products.id', 'productId')
+    .select(['seq', 'price', 'validFrom', 'validTo'])
+    .where('priceListId', '=', priceListId)
+    .execute();
+  const inForce = new Map<number, ContractTerm>();
+  for (const term of terms) {
+    const rival = inForce.get(term.seq);
+    const winner = termInForce(rival ? [rival, term] : [term], today);
+    if (winner) inForce.set(term.seq, winner);
+  }
+  return new Map(Array.from(inForce, ([seq, { price }]) => [seq, Number(price)]));
+}
+
+const boughtStates: OrderState[] = ['submitted', 'confirmed', 'shipped', 'delivered'];
+
+/** Whether the company has bought each product that it ever ordered, or each of these orders'. */
+export async function readBought(
+  { query, flavour }: Queryable,
+  companyId: string,
+  orderIds?: readonly string[],
+): Promise<[seq: number, isBought: boolean][]> {
+  const lines = query.selectFrom('orderLines').select('productId');
+  const ordered = orderIds
+    ? lines
+        .innerJoin('orders', 'orders.seq', 'orderSeq')
+        .where(flavour.isAnyOf('orders.id', orderIds))
+    : lines.where('companyId', '=', companyId);
+  const rows = await query
+    .selectFrom('products')
+    .select(({ selectFrom }) => [
+      'seq',
+      selectFrom('orderLines')
+        .innerJoin('orders', 'orders.seq', 'orderSeq')
+        .select('orderSeq')
+        .where('orderLines.companyId', '=', companyId)
+        .whereRef('productId', '=', 'products.id')
+        .where('state', 'in', boughtStates)
+        .limit(1)
+        .as('boughtIn'),
+    ])
+    .where('id', 'in', ordered)
+    .execute();
+  return rows.map(({ seq, boughtIn }) => [seq, boughtIn !== null]);
+}

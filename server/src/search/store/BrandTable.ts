@@ -1,0 +1,39 @@
+import { bareText } from '@b2b/domain';
+import { labelWords, Place, type PlacedWord } from '../text/productWords';
+
+export interface Brand {
+  name: string;
+  bareName: string;
+  words: PlacedWord[];
+  productCount: number;
+}
+
+/** The brands in use, each under a code. Code 0 is no brand. */
+export class BrandTable {
+  readonly byCode: Brand[] = [{ name: '', bareName: '', words: [], productCount: Infinity }];
+  private readonly codes = new Map<string, number>([['', 0]]);
+  private readonly freeCodes: number[] = [];
+
+  find(name: string): number | undefined {
+    return this.codes.get(name);
+  }
+
+  /** Counts one more product of the brand, and returns its code. */
+  take(name: string): number {
+    let code = this.codes.get(name);
+    if (code === undefined) {
+      code = this.freeCodes.pop() ?? this.byCode.length;
+      const words = labelWords(name, Place.brand);
+      this.byCode[code] = { name, bareName: bareText(name), words, productCount: 0 };
+      this.codes.set(name, code);
+    }
+    this.byCode[code].productCount++;
+    return code;
+  }
+
+  release(code: number): void {
+    if (--this.byCode[code].productCount > 0) return;
+    this.codes.delete(this.byCode[code].name);
+    this.freeCodes.push(code);
+  }
+}

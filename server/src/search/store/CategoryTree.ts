@@ -1,0 +1,73 @@
+import { type Category } from '@b2b/domain';
+import { meaningOf } from '../text/meaning';
+import { labelWords, Place, type PlacedWord } from '../text/productWords';
+import { sortNameOf } from './nameOrder';
+
+export interface CategoryNode extends Category {
+  /** Its number in the index, which it keeps for good. */
+  code: number;
+  /** From the top down to itself. */
+  path: CategoryNode[];
+  children: CategoryNode[];
+  words: PlacedWord[];
+  /** The meanings of the words in its own name. */
+  meanings: Set<string | undefined>;
+}
+
+const pathText = (node: CategoryNode | undefined): string | undefined =>
+  node?.path.map(step => step.name).join('\n');
+
+export class CategoryTree {
+  roots: CategoryNode[] = [];
+  /** By code. Code 0 stands for no category. */
+  nodes: (CategoryNode | undefined)[] = [undefined];
+  private readonly codes = new Map<string, number>();
+
+  /** Takes the whole tree, and returns the codes of the categories whose path now reads otherwise. */
+  replace(rows: readonly Category[]): number[] {
+    const before = this.nodes;
+    const nodes = rows
+      .map((row): CategoryNode => {
+        const words = labelWords(row.name, Place.category);
+        const meanings = new Set(words.map(({ text }) => meaningOf(text) ?? text));
+        return { ...row, code: this.codeOf(row.id), path: [], children: [], words, meanings };
+      })
+      .map(node => ({ node, key: sortNameOf(node.name) }))
+      .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+      .map(({ node }) => node);
+    this.nodes = new Array(this.codes.size + 1).fill(undefined);
+    for (const node of nodes) this.nodes[node.code] = node;
+    this.roots = [];
+    for (const node of nodes) (this.find(node.parentId)?.children ?? this.roots).push(node);
+    const descend = (node: CategoryNode, above: CategoryNode[]): void => {
+      node.path = [...above, node];
+      for (const child of node.children) descend(child, node.path);
+    };
+    for (const root of this.roots) descend(root, []);
+    return nodes
+      .filter(node => before[node.code] && pathText(before[node.code]) !== pathText(node))
+      .map(node => node.code);
+  }
+
+  find(id: string | null): CategoryNode | undefined {
+    return id === null ? undefined : this.nodes[this.codes.get(id) ?? 0];
+  }
+
+  /** By code: 1 for the category and its descendants. */
+  subtreeOf(id: string): Uint8Array {
+    const inside = new Uint8Array(this.nodes.length);
+    const mark = (node: CategoryNode): void => {
+      inside[node.code] = 1;
+      node.children.forEach(mark);
+    };
+    const top = this.find(id);
+    if (top) mark(top);
+    return inside;
+  }
+
+  private codeOf(id: string): number {
+    const code = this.codes.get(id) ?? this.codes.size + 1;
+    this.codes.set(id, code);
+    return code;
+  }
+}

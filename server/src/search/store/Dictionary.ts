@@ -1,0 +1,102 @@
+import { meaningOf } from '../text/meaning';
+import { KEY_MARK } from '../text/units';
+import { GramTable } from './GramTable';
+import { IntLists } from './IntLists';
+
+const LONGEST_SPELLING = 40;
+const isSpelling = (text: string): boolean =>
+  text.length <= LONGEST_SPELLING && /^[\p{L}\p{M}]{2,}$/u.test(text);
+
+/** One bit for each letter that a word holds. Words one slip apart differ in at most two. */
+function lettersOf(text: string): number {
+  let letters = 0;
+  for (let at = 0; at < text.length; at++) letters |= 1 << (text.charCodeAt(at) % 32);
+  return letters;
+}
+
+function hasAtMostBits(bits: number, count: number): boolean {
+  let rest = bits;
+  for (let dropped = 0; dropped < count; dropped++) rest &= rest - 1;
+  return rest === 0;
+}
+
+/** Every distinct word of the catalogue, under a number. Number 0 is the end of a field. */
+export class Dictionary {
+  readonly texts: string[] = [''];
+  readonly grams = new GramTable(this.texts);
+  private readonly ids = new Map<string, number>([['', 0]]);
+  private readonly freeIds: number[] = [];
+  private readonly byMeaning = new Map<string, number[]>();
+  /** By length: the words made of letters, and beside them which letters each holds. */
+  private readonly spellings = new IntLists(LONGEST_SPELLING + 1);
+  private readonly spellingLetters = new IntLists(LONGEST_SPELLING + 1);
+
+  get size(): number {
+    return this.ids.size - 1;
+  }
+
+  find(text: string): number | undefined {
+    return this.ids.get(text);
+  }
+
+  /** The number of a word, which is added if it is new. */
+  enter(text: string): number {
+    const known = this.ids.get(text);
+    if (known !== undefined) return known;
+    const word = this.freeIds.pop() ?? this.texts.length;
+    this.texts[word] = text;
+    this.ids.set(text, word);
+    if (text.startsWith(KEY_MARK)) return word;
+    this.grams.add(word);
+    const meaning = meaningOf(text);
+    if (meaning) this.byMeaning.set(meaning, [...this.withMeaning(meaning), word]);
+    if (isSpelling(text)) {
+      this.spellings.push(text.length, word);
+      this.spellingLetters.push(text.length, lettersOf(text));
+    }
+    return word;
+  }
+
+  remove(words: ReadonlySet<number>): void {
+    if (words.size === 0) return;
+    this.grams.remove(words);
+    for (const length of new Set([...words].map(word => this.texts[word].length))) {
+      const spellings = this.spellings.get(length);
+      let at = 0;
+      this.spellingLetters.retain(length, () => !words.has(spellings[at++]));
+      this.spellings.retain(length, word => !words.has(word));
+    }
+    for (const word of words) {
+      const meaning = meaningOf(this.texts[word]) ?? '';
+      const kin = this.withMeaning(meaning).filter(other => other !== word);
+      if (kin.length > 0) this.byMeaning.set(meaning, kin);
+      else this.byMeaning.delete(meaning);
+      this.ids.delete(this.texts[word]);
+      this.texts[word] = '';
+      this.freeIds.push(word);
+    }
+  }
+
+  withMeaning(meaning: string): readonly number[] {
+    return this.byMeaning.get(meaning) ?? [];
+  }
+
+  /** The words that their length and letters do not rule out as being this many slips away. */
+  lookalikesOf(text: string, slips: number): number[] {
+    const typed = lettersOf(text);
+    const found: number[] = [];
+    for (let length = text.length - slips; length <= text.length + slips; length++) {
+      const words = this.spellings.get(length);
+      const letters = this.spellingLetters.get(length);
+      for (let at = 0; at < words.length; at++) {
+        if (
+          hasAtMostBits(letters[at] & ~typed, slips) &&
+          hasAtMostBits(typed & ~letters[at], slips)
+        ) {
+          found.push(words[at]);
+        }
+      }
+    }
+    return found;
+  }
+}

@@ -1,0 +1,91 @@
+import { IntLists } from './IntLists';
+
+const OWN_SYMBOLS = 'abcdefghijklmnopqrstuvwxyz0123456789./-';
+const FIRST_SHARED = OWN_SYMBOLS.length + 1;
+const SYMBOLS = 64;
+const AT_START = SYMBOLS ** 3;
+
+const asciiSymbols = Uint8Array.from(
+  { length: 128 },
+  (_, code) => OWN_SYMBOLS.indexOf(String.fromCharCode(code)) + 1 || FIRST_SHARED,
+);
+
+/** Six bits for a character. Those of other scripts share symbols, so their hits are checked. */
+function symbolOf(code: number): number {
+  return code < 128 ? asciiSymbols[code] : FIRST_SHARED + (code % (SYMBOLS - FIRST_SHARED));
+}
+
+function gramAt(text: string, at: number, length: number): number {
+  let gram = 0;
+  for (let i = at; i < at + length; i++) gram = gram * SYMBOLS + symbolOf(text.charCodeAt(i));
+  return gram;
+}
+
+/** A word's first 1, 2 and 3 characters, and every 2 and 3 that start later in it. */
+function gramsOf(word: string): number[] {
+  const grams: number[] = [];
+  for (let length = 1; length <= Math.min(3, word.length); length++) {
+    grams.push(AT_START + gramAt(word, 0, length));
+    for (let at = 1; length > 1 && at + length <= word.length; at++) {
+      grams.push(gramAt(word, at, length));
+    }
+  }
+  return grams;
+}
+
+const needsNoCheck = (text: string): boolean => /^[a-z0-9./-]{1,3}$/.test(text);
+
+/** Finds the dictionary words that start with a text or contain it, without reading them all. */
+export class GramTable {
+  private readonly lists = new IntLists(2 * AT_START);
+
+  constructor(private readonly texts: readonly string[]) {}
+
+  add(word: number): void {
+    const { lists } = this;
+    for (const gram of gramsOf(this.texts[word])) {
+      const length = lists.lengths[gram];
+      const isRepeat = length > 0 && lists.values[lists.starts[gram] + length - 1] === word;
+      if (!isRepeat) lists.push(gram, word);
+    }
+  }
+
+  remove(words: ReadonlySet<number>): void {
+    const grams = new Set([...words].flatMap(word => gramsOf(this.texts[word])));
+    const isRemoved = new Uint8Array(this.texts.length);
+    for (const word of words) isRemoved[word] = 1;
+    for (const gram of grams) this.lists.retain(gram, word => isRemoved[word] === 0);
+  }
+
+  startingWith(text: string): ArrayLike<number> {
+    const start = AT_START + gramAt(text, 0, Math.min(3, text.length));
+    if (needsNoCheck(text)) return this.lists.get(start);
+    return this.wordsOf(this.rarest(start, text), word => word.startsWith(text));
+  }
+
+  /** The words that hold a text of two or more characters anywhere but at their start. */
+  holding(text: string): ArrayLike<number> {
+    const first = gramAt(text, 0, Math.min(3, text.length));
+    if (needsNoCheck(text)) return this.lists.get(first);
+    return this.wordsOf(this.rarest(first, text), word => word.includes(text, 1));
+  }
+
+  private rarest(first: number, text: string): number {
+    const { lengths } = this.lists;
+    let rarest = first;
+    for (let at = 1; at + 3 <= text.length; at++) {
+      const gram = gramAt(text, at, 3);
+      if (lengths[gram] < lengths[rarest]) rarest = gram;
+    }
+    return rarest;
+  }
+
+  private wordsOf(gram: number, passes: (word: string) => boolean): number[] {
+    const found: number[] = [];
+    const words = this.lists.get(gram);
+    for (let at = 0; at < words.length; at++) {
+      if (passes(this.texts[words[at]])) found.push(words[at]);
+    }
+    return found;
+  }
+}

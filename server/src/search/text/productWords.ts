@@ -1,0 +1,112 @@
+import { bareText, foldText } from '@b2b/domain';
+import { type Atom, type Chunk, isSpelled, joinedText, readChunks } from './atoms';
+import { detailWords, fillerWords } from './meaning';
+import { measureKey, pairKey } from './units';
+
+/** Where in a product a word stands. It fits three bits. */
+export const Place = {
+  /** The noun that says what the product is, confirmed by its category. */
+  kind: 0,
+  /** The last word of a phrase in the name: "ladder" in "Step ladder 2 m". */
+  head: 1,
+  name: 2,
+  /** After "for" or "with". */
+  detail: 3,
+  /** A piece of a part number. */
+  fragment: 4,
+  brand: 5,
+  category: 6,
+  /** The whole SKU, without separators. */
+  sku: 7,
+} as const;
+export type Place = (typeof Place)[keyof typeof Place];
+
+export interface PlacedWord {
+  text: string;
+  place: Place;
+  /** False for another spelling of what came just before, which takes no position of its own. */
+  isAtom: boolean;
+}
+
+/** Ends a field, so that no phrase runs from one into the next. */
+export const FIELD_END: PlacedWord = { text: '', place: Place.name, isAtom: true };
+
+function addSizeKeys(words: PlacedWord[], number: Atom, place: Place): void {
+  const add = (text: string): unknown => words.push({ text, place, isAtom: false });
+  const { text, unit, timesAfter } = number;
+  if (timesAfter) add(pairKey(timesAfter.text, text));
+  if (!unit) return;
+  add(measureKey(text, unit));
+  // In "24 x 36 in" the unit holds for both.
+  for (let side = timesAfter; side && !side.unit; side = side.timesAfter) {
+    add(measureKey(side.text, unit));
+  }
+}
+
+function addChunk(words: PlacedWord[], chunk: Chunk, place: Place): void {
+  for (const atom of chunk.atoms) {
+    const { text, kind, gap } = atom;
+    if (gap.includes('&') || gap.includes('+')) words.push({ text: 'and', place, isAtom: false });
+    const isFragment = chunk.shape === 'code' && (kind === 'number' || text.length < 3);
+    if (isSpelled(atom)) {
+      words.push({ text, place: isFragment ? Place.fragment : place, isAtom: true });
+    }
+    if (kind === 'number') addSizeKeys(words, atom, place);
+  }
+  const joined = joinedText(chunk);
+  if (joined) words.push({ text: joined, place, isAtom: false });
+}
+
+/** The words of a brand or of one category's name. */
+export function labelWords(label: string, place: Place): PlacedWord[] {
+  const words: PlacedWord[] = [];
+  for (const chunk of readChunks(foldText(label))) addChunk(words, chunk, place);
+  words.push(FIELD_END);
+  return words;
+}
+
+function endsPhrase(next: Chunk | undefined): boolean {
+  if (!next || next.shape === 'size') return true;
+  const { text, gap } = next.atoms[0];
+  if (text === 'and') return false;
+  if (next.shape === 'code' && next.atoms.some(atom => atom.kind === 'number')) return true;
+  return fillerWords.has(text) || detailWords.has(text) || /[-,(;:|]/.test(gap);
+}
+
+/** The words of a name, and how many typed words long it is. */
+export function nameWords(
+  name: string,
+  isKind: (word: string) => boolean,
+): { words: PlacedWord[]; length: number } {
+  const words: PlacedWord[] = [];
+  const chunks = readChunks(foldText(name));
+  let inDetail = false;
+  chunks.forEach((chunk, at) => {
+    inDetail ||= at > 0 && detailWords.has(chunk.atoms[0].text);
+    let place: Place = inDetail ? Place.detail : Place.name;
+    if (!inDetail && chunk.shape === 'words' && endsPhrase(chunks[at + 1])) {
+      place = isKind(chunk.atoms[chunk.atoms.length - 1].text) ? Place.kind : Place.head;
+    }
+    addChunk(words, chunk, place);
+  });
+  words.push(FIELD_END);
+  return { words, length: chunks.length };
+}
+
+/** How a SKU stands in the dictionary. One made of signs alone keeps them. */
+export function skuWordOf(sku: string): string {
+  return bareText(sku) || foldText(sku.trim());
+}
+
+export function skuWords(sku: string): PlacedWord[] {
+  const whole = skuWordOf(sku);
+  const words: PlacedWord[] = [];
+  for (const { atoms } of readChunks(foldText(sku))) {
+    for (const atom of atoms) {
+      if (atom.text === whole || !isSpelled(atom)) continue;
+      words.push({ text: atom.text, place: Place.fragment, isAtom: true });
+    }
+  }
+  words.push({ text: whole, place: Place.sku, isAtom: false });
+  return words;
+}

@@ -1,0 +1,160 @@
+import { bareText, foldText, limits } from '@b2b/domain';
+import { type Atom, type Chunk, isFractional, isSpelled, joinedText, readChunks } from './atoms';
+import { detailWords, fillerWords } from './meaning';
+import { measureKey, pairKey } from './units';
+
+/** One way in which a product can match a term. `quality` is 1 for the best. */
+export type Reading = { quality: number } & (
+  | { match: 'part' | 'start' | 'whole' | 'partOfSku'; text: string }
+  /** These atoms in a row, the last one perhaps unfinished. */
+  | { match: 'phrase'; texts: string[] }
+);
+
+/** Something that a product must match, in any one of its readings. */
+export interface Term {
+  text: string;
+  /** Only a word may be corrected. A filler is a word such as "for", or the unit of a size. */
+  kind: 'word' | 'filler' | 'number' | 'code';
+  /** Whether it ends the phrase that names the product, as "bit" does in "drill bit for tile". */
+  isHead: boolean;
+  readings: Reading[];
+}
+
+/** One typed word can hold several terms. Terms are told apart by the bits of an integer. */
+const MAX_TERMS = 24;
+/** What a number is worth without the unit or the other side that was typed with it. */
+const OUT_OF_SIZE = 0.55;
+const ONE_SIDE = 0.8;
+
+type TermsByAtom = Map<Atom, Term>;
+
+function newTerm(text: string, kind: Term['kind'], readings: Reading[]): Term {
+  return { text, kind, isHead: false, readings };
+}
+
+function wordTerm({ text, kind }: Atom): Term {
+  const isFiller = kind === 'unit' || fillerWords.has(text);
+  return newTerm(text, isFiller ? 'filler' : 'word', [{ match: 'part', text, quality: 1 }]);
+}
+
+function codeTerm(atoms: Atom[]): Term {
+  const texts = atoms.filter(isSpelled).map(atom => atom.text);
+  const text = texts.join('').replace(/[./-]/g, '');
+  const readings: Reading[] = [{ match: 'part', text, quality: 1 }];
+  if (texts.some(piece => !/^\d$/.test(piece))) {
+    readings.push({ match: 'phrase', texts, quality: 1 });
+  }
+  if (atoms.every(atom => atom.kind === 'number')) {
+    // The start of a fraction, such as "1-1" or "3/1".
+    const written = atoms.map((atom, at) => (at > 0 ? atom.gap : '') + atom.text).join('');
+    readings.push({ match: 'part', text: written, quality: 1 });
+  }
+  return newTerm(text, 'code', readings);
+}
+
+function numberTerm(atoms: Atom[], at: number): Term {
+  const { text } = atoms[at];
+  const next = atoms[at + 1];
+  if (atoms[at - 1]?.kind === 'letters') return codeTerm([atoms[at - 1], atoms[at]]);
+  if (next?.kind === 'unit' && !`''"`.includes(next.text)) {
+    const phrase: Reading = { match: 'phrase', texts: [text, next.text], quality: 1 };
+    return newTerm(text, 'number', isSpelled(next) ? [phrase] : []);
+  }
+  const match = atoms.length === 1 ? 'part' : next ? 'whole' : 'start';
+  return newTerm(text, 'number', [{ match, text, quality: 1 }]);
+}
+
+function termsOfChunk(chunk: Chunk, byAtom: TermsByAtom): Term[] {
+  const { atoms, shape } = chunk;
+  if (shape === 'code') return [codeTerm(atoms)];
+  const terms: Term[] = [];
+  atoms.forEach((atom, at) => {
+    let term: Term;
+    if (atom.kind === 'number') term = numberTerm(atoms, at);
+    else if (shape === 'words' || (atom.kind === 'unit' && at === 0 && isSpelled(atom))) {
+      term = wordTerm(atom);
+    } else if (atom.kind === 'letters' && at > 0) {
+      // Glued to a number it may be the end of a part number, and those are never corrected.
+      term = { ...wordTerm(atom), kind: 'code' };
+    } else return;
+    byAtom.set(atom, term);
+    terms.push(term);
+  });
+  const joined = joinedText(chunk);
+  for (const term of terms) {
+    if (joined && joined !== term.text)
+      term.readings.push({ match: 'part', text: joined, quality: 1 });
+  }
+  return terms;
+}
+
+/** Lets the terms of "12 feet" or "2 x 4" match by the size that they spell together. */
+function addSizeReadings(atoms: Atom[], byAtom: TermsByAtom): void {
+  const sized = new Map<Term, Reading[]>();
+  const add = (text: string, quality: number, ...parts: Atom[]): void => {
+    for (const part of parts) {
+      const term = byAtom.get(part);
+      if (term) sized.set(term, [...(sized.get(term) ?? []), { match: 'whole', text, quality }]);
+    }
+  };
+  atoms.forEach((atom, at) => {
+    const { text, unit, timesAfter } = atom;
+    const parts = unit ? [atom, atoms[at + 1]] : [atom];
+    const isSide = timesAfter !== undefined || atoms.some(other => other.timesAfter === atom);
+    if (unit) add(measureKey(text, unit), isSide ? ONE_SIDE : 1, ...parts);
+    if (timesAfter) {
+      const before = atoms.slice(atoms.indexOf(timesAfter), at);
+      add(pairKey(timesAfter.text, text), 1, ...before, ...parts);
+      add(pairKey(text, timesAfter.text), ONE_SIDE, ...before, ...parts);
+    }
+  });
+  for (const [term, readings] of sized) {
+    for (const reading of term.readings) reading.quality *= OUT_OF_SIZE;
+    term.readings.push(...readings);
+  }
+}
+
+/** Lets "screw driver" match "screwdriver", and "dn 50" match "DN50", as whole words. */
+function addJoinedReadings(terms: Term[]): void {
+  for (let at = 1; at < terms.length; at++) {
+    const [first, second] = [terms[at - 1], terms[at]];
+    const text = first.text + second.text;
+    if (/^\d{1,4}$/.test(text) || /\d[./]/.test(text)) continue;
+    const reading: Reading = { match: 'whole', text, quality: 1 };
+    first.readings.push(reading);
+    second.readings.push(reading);
+  }
+}
+
+function markHead(terms: Term[]): void {
+  const detailAt = terms.findIndex((term, at) => at > 0 && detailWords.has(term.text));
+  const head = terms.slice(0, detailAt < 0 ? undefined : detailAt).findLast(t => t.kind === 'word');
+  if (head) head.isHead = true;
+}
+
+export interface ParsedQuery {
+  typed: string;
+  terms: Term[];
+  /** The whole query without separators, as a SKU would stand in the dictionary. */
+  bare: string;
+  /** Whether it is one short size such as "1/2", whose bare form would be another number. */
+  isShortSize: boolean;
+}
+
+export function parseQuery(typed: string): ParsedQuery {
+  const counted = typed.split(/\s+/, limits.queryWords).join(' ');
+  // Commas and semicolons part words, unless they stand inside a number.
+  const chunks = readChunks(foldText(counted).replace(/;|,(?!\d)|(?<!\d),/g, ' '));
+  const byAtom: TermsByAtom = new Map();
+  const terms = chunks.flatMap(chunk => termsOfChunk(chunk, byAtom)).slice(0, MAX_TERMS);
+  const atoms = chunks.flatMap(chunk => chunk.atoms);
+  addSizeReadings(atoms, byAtom);
+  addJoinedReadings(terms);
+  markHead(terms);
+  const bare = bareText(typed);
+  const isShortSize = bare.length <= 4 && atoms.length === 1 && isFractional(atoms[0]);
+  if (bare.length > 1 && !isShortSize && (terms.length > 1 || terms[0]?.text !== bare)) {
+    for (const term of terms) term.readings.push({ match: 'partOfSku', text: bare, quality: 1 });
+  }
+  return { typed, terms, bare, isShortSize };
+}
