@@ -9,6 +9,7 @@ import type { Services } from './http/route';
 import { importRoutes } from './imports/routes';
 import { orderRoutes } from './orders/routes';
 import { priceRoutes } from './pricing/routes';
+import { rfqRoutes } from './rfqs/routes';
 import { startSearchRoutes } from './search/routes';
 
 export async function addRoutes(app: FastifyInstance, services: Services): Promise<void> {
@@ -22,6 +23,7 @@ export async function addRoutes(app: FastifyInstance, services: Services): Promi
     ...importRoutes,
     ...cartRoutes,
     ...orderRoutes,
+    ...rfqRoutes,
     openApiRoute,
   ];
   for (const add of routes) add(app, services);

@@ -40,9 +40,9 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     appUrl: path => `${settings.publicUrl ?? listeningUrl(app, host)}/app/${path}`,
   };
   try {
-    guardRoutes(app, db);
+    await guardRoutes(app, services);
     await addRoutes(app, services);
-    await serveWebApp(app, settings.webDir);
+    await app.register(serveWebApp, { webDir: settings.webDir });
     await app.listen({ host, port }).catch((error: Error) => {
       throw new StartupError(`Cannot listen on HOST ${host} and PORT ${port}: ${error.message}`);
     });

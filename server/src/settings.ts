@@ -16,6 +16,15 @@ const environmentSchema = z.object({
     .optional(),
   SETUP_TOKEN: z.string().max(200).optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(6000),
+  TRUST_PROXY: z
+    .string()
+    .transform(list => list.split(',').map(entry => entry.trim()))
+    .pipe(
+      z.array(
+        z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges'),
+      ),
+    )
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   WEB_DIR: z.string().optional(),
 });
@@ -29,6 +38,8 @@ export interface Settings {
   databaseUrl: string | undefined;
   setupToken: string;
   rateLimitPerMinute: number;
+  /** The proxies whose X-Forwarded-For is believed. */
+  trustProxy: string[] | undefined;
   logLevel: string;
   webDir: string;
 }
@@ -49,6 +60,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     databaseUrl: values.DATABASE_URL,
     setupToken: values.SETUP_TOKEN ?? randomBytes(24).toString('base64url'),
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
+    trustProxy: values.TRUST_PROXY,
     logLevel: values.LOG_LEVEL,
     // The same from server/src and from dist/server.
     webDir: resolve(values.WEB_DIR ?? `${import.meta.dirname}/../../dist/web`),

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { DAY_MS, MINUTE_MS, now } from '../clock';
-import type { Database, Transaction } from '../database/types';
+import type { Database } from '../database/types';
 import { Refusal } from '../http/refusal';
 import { digest } from './secrets';
 
@@ -19,8 +19,8 @@ export const FAILURES_REMEMBERED_MS = DAY_MS;
  */
 export function passwordAllowances(email: string, address: string): Allowance[] {
   return [
-    { subject: `password ${email} ${address}`, tries: 10, pauseMs: 5 * MINUTE_MS },
     { subject: `password ${email}`, tries: 100, pauseMs: MINUTE_MS },
+    { subject: `password ${email} ${address}`, tries: 10, pauseMs: 5 * MINUTE_MS },
   ];
 }
 
@@ -28,40 +28,54 @@ export function linkAllowances(address: string): Allowance[] {
   return [{ subject: `link ${address}`, tries: 20, pauseMs: MINUTE_MS }];
 }
 
-async function spend(tx: Transaction, { subject, tries, pauseMs }: Allowance): Promise<void> {
-  const key = digest(subject);
-  // Writing first holds the row, so that tries made at once are all counted.
-  const earlier = await tx.query
-    .insertInto('failedTries')
-    .values({ key, count: 0, lastAt: now() })
-    .onConflict(clash => clash.column('key').doUpdateSet({ key }))
-    .returning(['count', 'lastAt'])
-    .executeTakeFirstOrThrow();
-  const sinceMs = Date.parse(now()) - Date.parse(earlier.lastAt);
-  if (earlier.count >= tries && sinceMs < pauseMs) {
-    throw new Refusal('too_many_tries', { seconds: Math.ceil((pauseMs - sinceMs) / 1000) });
-  }
-  const count = sinceMs > FAILURES_REMEMBERED_MS ? 1 : sql<number>`count + 1`;
-  await tx.query
-    .updateTable('failedTries')
-    .set({ count, lastAt: now() })
-    .where('key', '=', key)
-    .execute();
+const lastInLine = new Map<string, Promise<unknown>>();
+
+/** Tries for one subject take turns, so that a burst cannot outrun its own count. */
+function inTurn<Result>(subject: string, work: () => Promise<Result>): Promise<Result> {
+  const turn = (lastInLine.get(subject) ?? Promise.resolve()).then(work, work);
+  lastInLine.set(subject, turn);
+  return turn.finally(() => lastInLine.get(subject) === turn && lastInLine.delete(subject));
 }
 
-/** Counts `attempt` as a failure beforehand, and forgets the failures unless it gives nothing. */
-export async function throttled<Result>(
+function countFailure(db: Database, keys: string[]): Promise<unknown> {
+  const lastAt = now();
+  const isRecent = sql`"failedTries"."lastAt" > ${now(-FAILURES_REMEMBERED_MS)}`;
+  const count = sql<number>`case when ${isRecent} then "failedTries".count + 1 else 1 end`;
+  return db.transact(tx =>
+    tx.query
+      .insertInto('failedTries')
+      .values(keys.map(key => ({ key, count: 1, lastAt })))
+      .onConflict(clash => clash.column('key').doUpdateSet({ count, lastAt }))
+      .execute(),
+  );
+}
+
+/** Runs `attempt` unless it is paused. Giving nothing is a failure; a success forgets the failures. */
+export function throttled<Result>(
   db: Database,
   allowances: readonly Allowance[],
   attempt: () => Promise<Result | undefined>,
 ): Promise<Result | undefined> {
-  await db.transact(async tx => {
-    for (const allowance of allowances) await spend(tx, allowance);
+  const keys = allowances.map(({ subject }) => digest(subject));
+  return inTurn(keys[0], async () => {
+    const failures = await db.query
+      .selectFrom('failedTries')
+      .selectAll()
+      .where('key', 'in', keys)
+      .execute();
+    for (const { key, count, lastAt } of failures) {
+      const { tries, pauseMs } = allowances[keys.indexOf(key)];
+      const seconds = Math.ceil((Date.parse(lastAt) + pauseMs - Date.parse(now())) / 1000);
+      if (count >= tries && seconds > 0) throw new Refusal('too_many_tries', { seconds });
+    }
+    const result = await attempt();
+    if (result === undefined) {
+      await countFailure(db, keys);
+    } else if (failures.length > 0) {
+      await db.transact(tx =>
+        tx.query.deleteFrom('failedTries').where('key', 'in', keys).execute(),
+      );
+    }
+    return result;
   });
-  const result = await attempt();
-  if (result !== undefined) {
-    const keys = allowances.map(({ subject }) => digest(subject));
-    await db.transact(tx => tx.query.deleteFrom('failedTries').where('key', 'in', keys).execute());
-  }
-  return result;
 }

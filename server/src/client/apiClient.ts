@@ -60,7 +60,7 @@ export class ApiClient {
     request?: ClientRequest<Name>,
   ): Promise<ReplyOf<Endpoints[Name]>> {
     const endpoint: Endpoint = endpoints[name];
-    const given = (request ?? {}) as AnyRequest;
+    const given = ((request as unknown) ?? {}) as AnyRequest;
     const response = await fetch(this.serverUrl() + urlOf(endpoint, given), {
       method: endpoint.method,
       body: encodeBody(given),

@@ -1,52 +1,33 @@
 import { limits } from '@b2b/domain';
 import multipart from '@fastify/multipart';
-import fastify, {
-  type FastifyError,
-  type FastifyInstance,
-  type FastifyReply,
-  type FastifyRequest,
-  LogController,
-} from 'fastify';
-import { StorageUnavailable } from '../database/errors';
+import fastify, { type FastifyInstance, LogController } from 'fastify';
+import { MINUTE_MS } from '../clock';
 import type { Settings } from '../settings';
-import { Refusal, tooLarge } from './refusal';
+import { answerError } from './errorReplies';
+import { Refusal } from './refusal';
 
-function toRefusal(error: FastifyError | Refusal): Refusal {
-  if (error instanceof Refusal) return error;
-  if (error instanceof StorageUnavailable) return new Refusal('unavailable');
-  const { statusCode = 500, message } = error;
-  if (statusCode === 413) return tooLarge(limits.jsonBytes);
-  return statusCode < 500
-    ? new Refusal('bad_request', undefined, message)
-    : new Refusal('internal');
-}
-
-function answerError(
-  error: FastifyError | Refusal,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
-  const refusal = toRefusal(error);
-  if (refusal.status >= 500) {
-    // The route's pattern, because an address can hold a link's token.
-    const where = { method: request.method, route: request.routeOptions.url };
-    request.log.error({ err: error, ...where }, 'request failed');
-  }
-  if (refusal.status === 429) reply.header('retry-after', refusal.details?.seconds);
-  reply.status(refusal.status).send(refusal.toReply());
-}
+/** A reply is one company's data, and never a page. The web app sets its own headers. */
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
 
 /** The HTTP server without its routes. */
 export async function createApp(settings: Settings): Promise<FastifyInstance> {
   const app = fastify({
     logger: { level: settings.logLevel },
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy ?? false,
     bodyLimit: limits.jsonBytes,
+    // Long enough to receive the largest file over a slow line.
+    requestTimeout: 10 * MINUTE_MS,
     frameworkErrors: answerError,
   });
-  app.setErrorHandler(answerError);
-  app.setNotFoundHandler(() => {
-    throw new Refusal('not_found');
+  app.setNotFoundHandler((request, reply) => answerError(new Refusal('not_found'), request, reply));
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.headers(API_HEADERS);
+    done();
   });
 
   // Many clients declare JSON on a call that has no body.

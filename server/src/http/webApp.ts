@@ -1,10 +1,27 @@
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 const open = { config: { access: 'guest' } } as const;
 
 /** Serves the app's web build under /app/. Every address but an asset's is one of its screens. */
-export async function serveWebApp(app: FastifyInstance, webDir: string): Promise<void> {
+export async function serveWebApp(
+  app: FastifyInstance,
+  { webDir }: { webDir: string },
+): Promise<void> {
+  app.addHook('onRequest', async (_, reply) => void reply.removeHeader('content-security-policy'));
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        fontSrc: ["'self'", 'data:'],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // It would break an installation that is tried out over plain HTTP.
+        upgradeInsecureRequests: null,
+      },
+    },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
   await app.register(fastifyStatic, {
     root: webDir,
     serve: false,
