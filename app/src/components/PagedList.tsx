@@ -1,0 +1,88 @@
+import { type ReactElement, type Ref, useMemo, useState } from 'react';
+import { FlatList, type FlatListProps, RefreshControl, View } from 'react-native';
+import { useColours } from '../context/ThemeContext';
+import { LoadFailure, type QueryResult, StaleNotice } from './QueryView';
+import { SkeletonList } from './SkeletonList';
+import { Spinner } from './Spinner';
+
+interface Pages<Item> {
+  pages: { items: Item[] }[];
+}
+
+interface PagedResult<Item> extends QueryResult<Pages<Item>> {
+  data?: Pages<Item>;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
+  /** The result of a `pagedQuery` hook. */
+  query: PagedResult<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  empty: ReactElement;
+  skeleton?: ReactElement;
+  /** Shows the rows of the last request until the next has answered, as a search box wants. */
+  keepsRows?: boolean;
+  /** Below the last row. */
+  footer?: ReactElement | null;
+  ref?: Ref<FlatList<Item>>;
+}
+
+/** A row that was added between two requests pushes another onto both pages. */
+function distinctItems<Item extends { id: string }>(data: Pages<Item> | undefined): Item[] {
+  const items = data?.pages.flatMap(page => page.items) ?? [];
+  return [...new Map(items.map(item => [item.id, item])).values()];
+}
+
+/** An endless list with pull to refresh, and its loading, empty, failed and offline states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  skeleton = <SkeletonList className="p-0" />,
+  keepsRows,
+  footer,
+  ...list
+}: PagedListProps<Item>): ReactElement {
+  const { accent } = useColours();
+  const [pulled, setPulled] = useState(false);
+  const failure = query.isFetching ? undefined : query.error;
+  const data = keepsRows && !failure ? query.data : query.currentData;
+  const items = useMemo(() => distinctItems(data), [data]);
+  const missing = failure ? <LoadFailure error={failure} onRetry={query.refetch} /> : skeleton;
+
+  async function refresh(): Promise<void> {
+    setPulled(true);
+    await query.refetch();
+    setPulled(false);
+  }
+
+  return (
+    <>
+      {data && <StaleNotice error={failure} onRetry={query.refetch} />}
+      <FlatList
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow gap-2.5 p-4"
+        refreshControl={
+          <RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={accent} />
+        }
+        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+        ListEmptyComponent={data ? empty : missing}
+        ListFooterComponent={
+          query.isFetchingNextPage ? (
+            <View className="items-center py-3">
+              <Spinner />
+            </View>
+          ) : (
+            footer
+          )
+        }
+        {...list}
+      />
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Locale } from '@b2b/domain';
+import { useAppSelector } from './useStore';
+
+export function useLanguage(): Locale {
+  return useAppSelector(state => state.preferences.language);
+}

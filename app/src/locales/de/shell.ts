@@ -1,0 +1,31 @@
+import type { shell as english } from '../en/shell';
+
+export const shell: typeof english = {
+  tabs: {
+    catalogue: 'Katalog',
+    catalogueAdmin: 'Katalogpflege',
+    cart: 'Warenkorb',
+    orders: 'Aufträge',
+    fulfilment: 'Abwicklung',
+    rfqs: 'Anfragen',
+    rfqInbox: 'Anfragen',
+    account: 'Konto',
+  },
+  tabWithBadge: '{{label}} ({{number}})',
+  hideList: 'Liste ausblenden',
+  showList: 'Liste einblenden',
+  nothingSelected: 'Nichts ausgewählt',
+  nothingSelectedHint: 'Wählen Sie links einen Eintrag, um ihn hier zu sehen.',
+  offlineBanner: 'Offline. Sie sehen gespeicherte Daten.',
+  offlineBannerSignedOut: 'Offline. Der Server ist nicht erreichbar.',
+  notSaved: 'Offline nicht verfügbar',
+  notSavedHint: 'Dies lädt von selbst, sobald die Verbindung wieder steht.',
+  loadFailed: 'Laden fehlgeschlagen',
+  discardTitle: 'Änderungen verwerfen?',
+  discardMessage: 'Ihre Eingaben wurden nicht gespeichert.',
+  discard: 'Verwerfen',
+  keepEditing: 'Weiter bearbeiten',
+  unreadableNumber: 'Bitte ohne Tausendertrennzeichen schreiben, etwa {{example}}',
+  crashTitle: 'Etwas ist schiefgelaufen',
+  crashHint: 'Was Sie gespeichert haben, ist nicht verloren.',
+};

@@ -1,0 +1,5 @@
+import { useGetCartQuery } from '../../services/cartApi';
+
+export function useCartBadge(): number {
+  return useGetCartQuery().data?.lines.length ?? 0;
+}

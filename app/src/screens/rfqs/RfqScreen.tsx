@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../navigation/Screen';
+
+export function RfqScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen title={t('shell.tabs.rfqs')}>{null}</Screen>;
+}

@@ -1,0 +1,1 @@
+jest.mock('phoenix', () => require('../support/fake/channel'));

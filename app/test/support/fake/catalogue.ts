@@ -1,0 +1,66 @@
+import type { Product, Profile } from '@b2b/domain';
+import type { FakeAccounts } from './accounts';
+import { byId, type Handlers, newId, pageOf } from './handlers';
+
+export function cannedProduct(
+  fields: Pick<Product, 'sku' | 'name' | 'listPrice'> & Partial<Product>,
+): Product {
+  return {
+    id: newId(),
+    brand: 'Norvik',
+    categoryId: null,
+    categoryPath: [],
+    description: '',
+    specs: {},
+    specRows: [],
+    imageIds: [],
+    imageUrls: [],
+    thumbnailUrl: null,
+    unit: 'pc',
+    packSize: 1,
+    price: fields.listPrice,
+    priceSource: 'list',
+    vatRate: '0.25',
+    stockQty: 500,
+    stockState: 'in_stock',
+    archived: false,
+    ...fields,
+  };
+}
+
+export function fakeCatalogue({ members }: FakeAccounts) {
+  const products = [
+    cannedProduct({ sku: 'AB-100', name: 'Anchor bolt', listPrice: '10.00' }),
+    cannedProduct({ sku: 'GL-6', name: 'Nitrile glove', listPrice: '5.00', packSize: 6 }),
+  ];
+  /** Of the buyer's and the admin's company, by SKU. */
+  const contractPrices: Record<string, string> = { 'AB-100': '8.50' };
+
+  function pricedFor(member: Profile): Product[] {
+    return products.map(product => {
+      const price = member.companyId === members.buyer.companyId && contractPrices[product.sku];
+      return price ? { ...product, price, priceSource: 'contract' } : product;
+    });
+  }
+
+  const handlers: Handlers = {
+    listCategories: () => ({ items: [] }),
+    getProduct: ({ member, params }) => byId(pricedFor(member), params.id),
+    searchProducts: ({ member, query }) => {
+      const found = pricedFor(member)
+        .filter(({ sku, name }) => `${sku} ${name}`.toLowerCase().includes(query.q.toLowerCase()))
+        .map(product => ({ ...product, bought: false }));
+      return {
+        ...pageOf(found, query),
+        correctedQuery: null,
+        similar: [],
+        exactSkuId: null,
+        filtersHideMatches: false,
+        facets: { brands: [], categories: [] },
+      };
+    },
+  };
+  return { handlers, products, contractPrices, pricedFor };
+}
+
+export type FakeCatalogue = ReturnType<typeof fakeCatalogue>;
