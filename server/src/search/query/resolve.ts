@@ -79,8 +79,8 @@ function groupsOf(dictionary: Dictionary, reading: Reading & { text: string }): 
   }
   const { same, kin } = wholeWords(dictionary, text);
   add(same, Quality.otherSpelling);
-  add(kin, Quality.kin);
   if (match === 'whole') return groups;
+  add(kin, Quality.kin);
   // 12 is no closer to 120 than to any other number, while "dril" is most of "drill".
   const isNumber = /\d$/.test(text);
   add(dictionary.grams.startingWith(text), isNumber ? Quality.numberStart : Quality.wordStart);

@@ -73,9 +73,10 @@ function markSizes(atoms: Atom[]): void {
     number.unit = units.get(atoms[next].text);
     if (number.unit) atoms[next++].kind = 'unit';
     if (SIDES.has(atoms[next]?.text)) next++;
-    if (TIMES.has(atoms[next]?.text) && atoms[next + 1]?.kind === 'number') {
+    const side = atoms[next + 1];
+    if (TIMES.has(atoms[next]?.text) && side?.kind === 'number' && side.gap !== '-') {
       atoms[next].kind = 'times';
-      atoms[next + 1].timesAfter = number;
+      side.timesAfter = number;
     }
   }
 }

@@ -153,7 +153,12 @@ export function parseQuery(typed: string): ParsedQuery {
   markHead(terms);
   const bare = bareText(typed);
   const isShortSize = bare.length <= 4 && atoms.length === 1 && isFractional(atoms[0]);
-  if (bare.length > 1 && !isShortSize && (terms.length > 1 || terms[0]?.text !== bare)) {
+  if (
+    /\d|.{4}/.test(bare) &&
+    bare.length > 1 &&
+    !isShortSize &&
+    (terms.length > 1 || terms[0]?.text !== bare)
+  ) {
     for (const term of terms) term.readings.push({ match: 'partOfSku', text: bare, quality: 1 });
   }
   return { typed, terms, bare, isShortSize };
