@@ -7,8 +7,9 @@ import { guardRoutes } from './http/access';
 import { createApp } from './http/app';
 import type { Services } from './http/route';
 import { serveWebApp } from './http/webApp';
+import { serveLive } from './live/serveLive';
 import { addRoutes } from './routes';
-import { type Settings, StartupError } from './settings';
+import { appUrlOf, listeningUrlOf, type Settings, StartupError } from './settings';
 
 export interface RunningServer {
   app: FastifyInstance;
@@ -21,31 +22,29 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-function listeningUrl(app: FastifyInstance, host: string): string {
-  const { port } = app.server.address() as AddressInfo;
-  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
-}
-
 export async function startServer(settings: Settings): Promise<RunningServer> {
   const { host, port } = settings;
   const app = await createApp(settings);
-  const db = await openDatabase(settings, {
-    toServe: true,
-    reportListenerError: err => app.log.error({ err }, 'a change could not be followed'),
-  });
+  const db = await openDatabase(settings, err =>
+    app.log.error({ err }, 'a change could not be followed'),
+  );
   const stop = (): Promise<void> => app.close().finally(() => db.close());
+  // PORT may be 0, which leaves the choice to the system.
+  const bound = { ...settings };
   const services: Services = {
     db,
     settings,
-    appUrl: path => `${settings.publicUrl ?? listeningUrl(app, host)}/app/${path}`,
+    appUrl: path => appUrlOf(bound, path),
   };
   try {
+    await serveLive(app, db);
     await guardRoutes(app, services);
     await addRoutes(app, services);
     await app.register(serveWebApp, { webDir: settings.webDir });
     await app.listen({ host, port }).catch((error: Error) => {
       throw new StartupError(`Cannot listen on HOST ${host} and PORT ${port}: ${error.message}`);
     });
+    bound.port = (app.server.address() as AddressInfo).port;
   } catch (error) {
     await stop();
     throw error;
@@ -53,5 +52,5 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   const setupUrl = (await isSetUp(db))
     ? null
     : services.appUrl(`setup/${encodeURIComponent(settings.setupToken)}`);
-  return { app, db, url: listeningUrl(app, host), setupUrl, stop };
+  return { app, db, url: listeningUrlOf(bound), setupUrl, stop };
 }

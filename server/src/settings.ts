@@ -66,3 +66,12 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     webDir: resolve(values.WEB_DIR ?? `${import.meta.dirname}/../../dist/web`),
   };
 }
+
+export function listeningUrlOf({ host, port }: Settings): string {
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+/** The address of a screen, such as `invite/<token>`, for a link. */
+export function appUrlOf(settings: Settings, path: string): string {
+  return `${settings.publicUrl ?? listeningUrlOf(settings)}/app/${path}`;
+}

@@ -1,28 +1,41 @@
-import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
+import { DEFAULT_MIGRATION_LOCK_TABLE, DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
 import { StartupError } from '../settings';
 import { firstRelease } from './migrations/001-first-release';
-import type { Queryable, Transaction } from './types';
+import type { Queryable } from './types';
 
+/** In order. A schema's version is the name of its last migration. */
 const migrations: Record<string, (db: Queryable) => Promise<void>> = {
   '001-first-release': firstRelease,
 };
 
-async function refuseNewerSchema({ query }: Queryable): Promise<void> {
-  const tables = await query.introspection.getTables({ withInternalKyselyTables: true });
-  if (!tables.some(table => table.name === DEFAULT_MIGRATION_TABLE)) return;
-  const applied = sql<{ name: string }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`;
-  const unknown = (await applied.execute(query)).rows.find(({ name }) => !(name in migrations));
+export const LATEST_VERSION = Object.keys(migrations).at(-1) as string;
+export const MIGRATION_TABLES = [DEFAULT_MIGRATION_TABLE, DEFAULT_MIGRATION_LOCK_TABLE];
+
+export function isKnownVersion(version: string): boolean {
+  return Object.hasOwn(migrations, version);
+}
+
+/** Undefined for a database without a schema. One from a newer release is refused. */
+export async function readVersion({ query, flavour }: Queryable): Promise<string | undefined> {
+  const found = await flavour.findTable(DEFAULT_MIGRATION_TABLE).execute(query);
+  if (found.rows.length === 0) return undefined;
+  const { rows } = await sql<{ name: string }>`
+    select name from ${sql.table(DEFAULT_MIGRATION_TABLE)} order by name`.execute(query);
+  const unknown = rows.find(({ name }) => !isKnownVersion(name));
   if (unknown) {
     throw new StartupError(
       `This database was written by a newer release (${unknown.name}). Upgrade to open it.`,
     );
   }
+  return rows.at(-1)?.name;
 }
 
-export async function migrate(tx: Transaction): Promise<void> {
-  await refuseNewerSchema(tx);
+/** Call it inside a transaction, so that a schema changes wholly or not at all. */
+export async function migrate(tx: Queryable, version = LATEST_VERSION): Promise<void> {
+  await tx.flavour.lockSchema.execute(tx.query);
+  if ((await readVersion(tx)) === version) return;
   const steps = Object.entries(migrations).map(([name, up]) => [name, { up: () => up(tx) }]);
   const provider = { getMigrations: async () => Object.fromEntries(steps) };
-  const { error } = await new Migrator({ db: tx.query, provider }).migrateToLatest();
+  const { error } = await new Migrator({ db: tx.query, provider }).migrateTo(version);
   if (error) throw error;
 }

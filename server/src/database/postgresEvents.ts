@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { ChangeEvent, ChangeFeed } from './events';
 import type { Run } from './types';
 
-const CHANNEL = 'changes';
+const CHANNEL = 'b2b_ordering_changes';
 const RECONNECT_MS = 250;
 /** A notification holds at most 8,000 bytes. */
 const IDS_PER_NOTIFICATION = 180;
@@ -42,8 +42,13 @@ export async function relayEvents(config: pg.ClientConfig, feed: ChangeFeed): Pr
       const [sender, event]: [string, ChangeEvent] = JSON.parse(payload);
       if (sender !== origin) void feed.deliver([event]);
     });
-    await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      void client.end();
+      throw error;
+    }
     client.once('end', reconnectSoon);
   }
 

@@ -1,12 +1,14 @@
 import Sqlite from 'better-sqlite3';
 import { sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { StorageUnavailable } from './errors';
 import type { ChangeEvent, ChangeFeed } from './events';
 import { groupCommitWriter } from './groupCommit';
 import { queryable } from './queryable';
+import { sqliteLoading, sqliteSnapshot } from './sqliteBulk';
 import { JSON_TYPE, runOn } from './sqliteConnection';
-import type { Database, Flavour } from './types';
+import type { Database, Flavour, Queryable, Run, Transaction } from './types';
 
-const sqliteFlavour: Flavour = {
+export const sqliteFlavour: Flavour = {
   createAdapter: () => new SqliteAdapter(),
   createQueryCompiler: () => new SqliteQueryCompiler(),
   createIntrospector: db => new SqliteIntrospector(db),
@@ -20,7 +22,32 @@ const sqliteFlavour: Flavour = {
     serial: 'integer primary key',
   },
   isAnyOf: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${values}))`,
+  findTable: name => sql`select 1 from sqlite_schema where type = 'table' and name = ${name}`,
+  // The one writer holds it already.
+  lockSchema: sql`select 1`,
 };
+
+function lend<Result>(
+  connection: Sqlite.Database,
+  work: (db: Queryable) => Promise<Result>,
+): Promise<Result> {
+  return work(queryable(sqliteFlavour, runOn(connection))).finally(() => connection.close());
+}
+
+export function withScratchDatabase<Result>(
+  work: (db: Queryable) => Promise<Result>,
+): Promise<Result> {
+  return lend(new Sqlite(':memory:'), work);
+}
+
+/** A full disk rolls the transaction back, after which a statement would commit by itself. */
+function runInTransactionOn(connection: Sqlite.Database): Run {
+  const run = runOn(connection);
+  return (text, parameters, reusable) =>
+    connection.inTransaction
+      ? run(text, parameters, reusable)
+      : Promise.reject(new StorageUnavailable(new Error('the transaction has ended')));
+}
 
 export function openSqlite(file: string, feed: ChangeFeed): Database {
   const writing = new Sqlite(file);
@@ -29,24 +56,34 @@ export function openSqlite(file: string, feed: ChangeFeed): Database {
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
   const writer = groupCommitWriter(writing);
-  const inTransaction = queryable(sqliteFlavour, runOn(writing));
+  const inTransaction = queryable(sqliteFlavour, runInTransactionOn(writing));
   // Its own connection, so that reads neither wait for a long write nor see half of one.
   const reading = new Sqlite(file, { readonly: true });
 
+  async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    const events: ChangeEvent[] = [];
+    const result = await writer.write(() =>
+      work({
+        ...inTransaction,
+        // The one writer holds every row already.
+        lock: async () => {},
+        publish: event => void events.push(event),
+      }),
+    );
+    await feed.deliver(events);
+    return result;
+  }
+
   return {
     ...queryable(sqliteFlavour, runOn(reading)),
-    async transact(work) {
-      const events: ChangeEvent[] = [];
-      const result = await writer.write(() =>
-        work({
-          ...inTransaction,
-          // The one writer holds every row already.
-          lock: async () => {},
-          publish: event => void events.push(event),
-        }),
+    transact,
+    snapshot: work =>
+      lend(new Sqlite(file, { readonly: true }).exec('begin'), db => work(sqliteSnapshot(db))),
+    load(work) {
+      writing.pragma('foreign_keys = OFF');
+      return transact(tx => work(sqliteLoading(tx))).finally(() =>
+        writing.pragma('foreign_keys = ON'),
       );
-      await feed.deliver(events);
-      return result;
     },
     subscribe: listener => feed.subscribe(listener),
     async close() {

@@ -23,7 +23,7 @@ export function translateSqliteError(error: unknown): unknown {
   if (/^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)/.test(error.code)) {
     return new UniqueViolation(error.message);
   }
-  const isStorage = /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|NOMEM)/.test(error.code);
+  const isStorage = /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY|NOMEM)/.test(error.code);
   return isStorage ? new StorageUnavailable(error) : error;
 }
 

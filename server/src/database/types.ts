@@ -10,6 +10,10 @@ export interface Flavour extends Omit<Dialect, 'createDriver'> {
   columnTypes: Record<ColumnKind, string>;
   /** `column in (…)` with one parameter, so that it can be prepared and has no length limit. */
   isAnyOf(column: string, values: readonly (string | number)[]): RawBuilder<boolean>;
+  /** Gives a row if this table exists. */
+  findTable(name: string): RawBuilder<unknown>;
+  /** Makes processes that start together change the schema one at a time. */
+  lockSchema: RawBuilder<unknown>;
 }
 
 /** Runs SQL. A `reusable` statement is prepared once per connection. */
@@ -36,9 +40,28 @@ export interface Transaction extends Queryable {
   publish(event: ChangeEvent): void;
 }
 
+/** Sees the database as it was at one moment, and holds up no writer. */
+export interface Snapshot extends Queryable {
+  readInBatches(
+    table: string,
+    columns: RawBuilder<unknown>[],
+    size: number,
+  ): AsyncIterable<Record<string, unknown>[]>;
+}
+
+/** A transaction that replaces whole tables. */
+export interface Loading extends Transaction {
+  dropTables(tables: string[]): Promise<void>;
+  /** Rows may be inserted in any order. Then foreign keys are checked, and serials count on. */
+  fill(tables: string[], insertRows: () => Promise<void>): Promise<void>;
+}
+
 /** Reads committed data. Every write goes through `transact`. */
 export interface Database extends Queryable {
   transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  snapshot<Result>(work: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
+  /** For a process that writes nothing else meanwhile. */
+  load<Result>(work: (tx: Loading) => Promise<Result>): Promise<Result>;
   subscribe(listener: ChangeListener): void;
   close(): Promise<void>;
 }
