@@ -12,17 +12,19 @@ const steps = {
   packages: {
     inputs: ['package-lock.json'],
     stamp: 'node_modules/.installed',
-    command: 'npm install --no-save --include=dev --no-audit --no-fund',
+    // The last options undo what `npm install -g <git URL>` and `npm pack --dry-run` hand down.
+    command:
+      'npm install --no-save --include=dev --no-audit --no-fund --global=false --dry-run=false',
   },
   server: {
-    inputs: ['package-lock.json', 'domain', 'server', 'scripts/build-server.mjs'],
+    inputs: ['package.json', 'package-lock.json', 'domain', 'server', 'scripts/build-server.mjs'],
     stamp: 'dist/server/.built',
     command: 'node scripts/build-server.mjs',
   },
   web: {
     inputs: ['package-lock.json', 'domain', 'app'],
     stamp: 'dist/web/.built',
-    command: 'npm exec --workspace app -- vite build --logLevel warn',
+    command: 'npm exec --global=false --workspace app -- vite build --logLevel warn',
   },
 };
 
@@ -42,13 +44,18 @@ function fingerprintOf(inputs) {
   return hash.digest('hex');
 }
 
+// The install below runs the package's `prepare` script, which is this one again.
+if (process.env.B2B_PREPARING) process.exit(0);
+process.env.B2B_PREPARING = '1';
+
 for (const name of ['packages', ...process.argv.slice(2)]) {
   const { inputs, stamp, command } = steps[name];
   const stampFile = join(root, stamp);
   const fingerprint = fingerprintOf(inputs);
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === fingerprint) continue;
-  console.log(`Preparing ${name}…`);
-  const { status } = spawnSync(command, { cwd: root, shell: true, stdio: 'inherit' });
+  console.error(`Preparing ${name}…`);
+  // All on stderr, since `npm pack` answers on stdout.
+  const { status } = spawnSync(command, { cwd: root, shell: true, stdio: ['inherit', 2, 2] });
   if (status !== 0) process.exit(status ?? 1);
   mkdirSync(dirname(stampFile), { recursive: true });
   writeFileSync(stampFile, fingerprint);
