@@ -24,10 +24,12 @@ NetInfo.configure({
 
 /** Any failed call can take the app offline, but only this brings it back. */
 const probeServer: AppThunk<Promise<void>> = async (dispatch, getState, client) => {
+  const wasOnline = getState().connection.online;
   try {
     await client(endpoints.health, {}, { timeout: PROBE_TIMEOUT_MS });
   } catch {
-    dispatch(serverLost());
+    // A probe from the outage may time out after a later one has found the server.
+    if (wasOnline) dispatch(serverLost());
     return;
   }
   if (getState().connection.online) return;
