@@ -26,6 +26,7 @@ export const problemMessages = {
   taken: 'Already in use',
   repeated: 'Appears more than once',
   unknown: 'Does not exist',
+  archived: 'No longer sold',
   wrong_password: 'Not your current password',
   too_deep: 'Categories nest at most {{limit}} levels deep',
   inside_itself: 'A category cannot be moved into itself',

@@ -15,7 +15,7 @@ export function quoteStateOn(
   return state === 'offered' && validUntil < today ? 'expired' : state;
 }
 
-export function takesQuotes(state: RfqState): boolean {
+export function takesQuotes(state: RfqState): state is 'open' | 'quoted' {
   return state === 'open' || state === 'quoted';
 }
 

@@ -7,6 +7,7 @@ import type {
   OrderState,
   QuoteReference,
   Rate,
+  RfqLine,
   Role,
   SpecRow,
 } from '@b2b/domain';
@@ -116,6 +117,19 @@ export interface Tables {
     /** Expiry is derived on read. */
     state: 'open' | 'quoted' | 'accepted' | 'closed';
     createdAt: Instant;
+    lineCount: number;
+    quoteCount: number;
+    /** The latest `validUntil` of its offered quotes, so that a list can tell expiry by itself. */
+    offeredUntil: Day | null;
+    acceptedQuoteId: string | null;
+    acceptedBy: string | null;
+    acceptedAt: Instant | null;
+    acceptedOn: Day | null;
+    closedBy: string | null;
+    closedAt: Instant | null;
+    closedReason: string | null;
+    /** The lines with their prices as they stood at acceptance. */
+    acceptedLines: ColumnType<RfqLine[] | null, undefined, string>;
   };
   rfqLines: {
     rfqId: string;
@@ -136,6 +150,8 @@ export interface Tables {
     leadDays: number;
     validUntil: Day;
     state: 'offered' | 'accepted' | 'declined' | 'withdrawn';
+    replaces: string | null;
+    withdrawnReason: string | null;
     /** The live order that this quote backs. */
     orderId: string | null;
     createdAt: Instant;

@@ -1,6 +1,7 @@
 import { isLiveOrder, type OrderEvent } from '@b2b/domain';
 import { prepared } from '../database/prepared';
 import type { Transaction } from '../database/types';
+import { announce } from '../rfqs/changeRfq';
 import type { OrderHead } from './readOrders';
 
 type Step = Omit<OrderEvent, 'byName'>;
@@ -24,9 +25,7 @@ async function linkQuotes(tx: Transaction, order: Subject, orderId: string | nul
       order.quotes.map(quote => quote.rfqId),
     )
     .execute();
-  for (const { id, companyId, createdBy } of rfqs) {
-    tx.publish({ type: 'rfq_changed', rfqId: id, owner: { companyId, memberId: createdBy } });
-  }
+  for (const rfq of rfqs) announce(tx, rfq);
 }
 
 /** Writes an order's new state into its timeline and its quotes, and tells whoever is watching. */

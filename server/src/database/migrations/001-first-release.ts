@@ -228,14 +228,26 @@ async function createRfqs(db: Queryable): Promise<void> {
       companyId: company,
       createdBy: member,
       neededBy: 'day',
-      note: 'text?',
       state: 'text',
       createdAt: 'instant',
+      lineCount: 'integer',
+      quoteCount: 'integer',
+      offeredUntil: 'day?',
+      acceptedQuoteId: 'uuid?',
+      acceptedBy: optionalMember,
+      acceptedAt: 'instant?',
+      acceptedOn: 'day?',
+      closedBy: optionalMember,
+      closedAt: 'instant?',
+      closedReason: 'text?',
+      note: 'text?',
+      acceptedLines: 'json?',
     },
     {
       indexes: [
-        ['companyId', 'seq'],
-        ['createdBy', 'seq'],
+        ['state', 'neededBy', 'offeredUntil', 'seq'],
+        ['companyId', 'seq', 'state', 'neededBy', 'offeredUntil'],
+        ['createdBy', 'seq', 'state', 'neededBy', 'offeredUntil'],
       ],
     },
   );
@@ -267,9 +279,14 @@ async function createRfqs(db: Queryable): Promise<void> {
       state: 'text',
       orderId: 'uuid? references orders (id)',
       createdAt: 'instant',
+      replaces: 'uuid? references quotes (id)',
+      withdrawnReason: 'text?',
       lines: 'json',
     },
     { indexes: [['rfqId', 'position']] },
+  );
+  await sql`create index "quotes_unordered" on "quotes" ("rfqId") where "state" = 'accepted' and "orderId" is null`.execute(
+    db.query,
   );
 }
 
