@@ -12,6 +12,7 @@ import { connectionSlice } from './features/connection';
 import { offlineCopiesSlice } from './features/offlineCopies';
 import { perSession, persisted } from './features/persistence';
 import { preferencesSlice } from './features/preferences';
+import { rfqDraftSlice } from './features/rfqDraft';
 import { changesSession, sessionSlice } from './features/session';
 import { tokensSlice } from './features/tokens';
 import { api } from './services/api';
@@ -24,6 +25,7 @@ const slices = {
   connection: connectionSlice.reducer,
   offlineCopies: persisted(offlineCopiesSlice, ['copies']),
   preferences: persisted(preferencesSlice, ['theme', 'language'], { outlivesSession: true }),
+  rfqDraft: persisted(rfqDraftSlice, ['lines', 'neededBy', 'note', 'idempotencyKey']),
   session: persisted(sessionSlice, ['id', 'member']),
   tokens: persisted(tokensSlice, ['sessionId', 'accessToken', 'refreshToken']),
 };
