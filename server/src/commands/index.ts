@@ -1,5 +1,6 @@
 import type { Settings } from '../settings';
 import { backUp, restore } from './backup';
+import { demo } from './demo';
 import { printResetLink } from './resetLink';
 import { serve } from './serve';
 
@@ -12,6 +13,7 @@ export interface Command {
 
 export const commands = new Map<string, Command>([
   ['serve', { summary: 'Serve the API and the app. Prints a set-up link at first', run: serve }],
+  ['demo', { summary: 'Serve sample data on loopback, and print its sign-ins', run: demo }],
   [
     'backup',
     { argument: '<file>', summary: 'Write a backup, even while the server runs', run: backUp },
