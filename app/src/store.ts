@@ -8,6 +8,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { type Persistor, persistStore } from 'redux-persist';
+import { cartSlice } from './features/cart';
 import { connectionSlice } from './features/connection';
 import { offlineCopiesSlice } from './features/offlineCopies';
 import { perSession, persisted } from './features/persistence';
@@ -18,10 +19,12 @@ import { tokensSlice } from './features/tokens';
 import { api } from './services/api';
 import { type Client, createClient } from './services/client';
 import { copyForOffline } from './sync/copyForOffline';
+import { replayCartEdits } from './sync/replayCartEdits';
 
 /** Every slice is emptied at sign-in and sign-out, unless it says that it outlives the session. */
 const slices = {
   api: api.reducer,
+  cart: persisted(cartSlice, ['edits', 'dropped', 'details', 'unanswered']),
   connection: connectionSlice.reducer,
   offlineCopies: persisted(offlineCopiesSlice, ['copies']),
   preferences: persisted(preferencesSlice, ['theme', 'language'], { outlivesSession: true }),
@@ -68,7 +71,7 @@ export function createAppStore(): AppStore {
         // Both checks walk the whole cache at every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, followSession, copyForOffline),
+      }).concat(api.middleware, followSession, copyForOffline, replayCartEdits),
   });
   const persistor = persistStore(store);
   return { ...store, persistor };

@@ -1,4 +1,5 @@
 export * from './api';
+export * from './cartChanges';
 export * from './dates';
 export * from './limits';
 export * from './money';

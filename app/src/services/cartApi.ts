@@ -1,11 +1,50 @@
-import { endpoints } from '@b2b/domain';
+import { type Cart, endpoints } from '@b2b/domain';
+import type { AppDispatch, AppThunk } from '../store';
 import { api } from './api';
-import { query } from './bind';
+import { mutation, query } from './bind';
 
-const cartApi = api.injectEndpoints({
+/** Shows the cart that a write answered with. A read that was under way is older, so it goes first. */
+export function keepCart(cart: Cart): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const sessionId = getState().session.id;
+    const reading = dispatch(cartApi.util.getRunningQueryThunk('getCart', undefined));
+    await reading;
+    if (getState().session.id !== sessionId) return;
+    dispatch(
+      cartApi.util.upsertQueryEntries([{ endpointName: 'getCart', arg: undefined, value: cart }]),
+    );
+    // That read may have been made for some other change, which this cart could lack.
+    if (reading) dispatch(api.util.invalidateTags(['Cart']));
+  };
+}
+
+const keepsReply = {
+  onQueryStarted(_: unknown, call: { dispatch: unknown; queryFulfilled: Promise<{ data: Cart }> }) {
+    call.queryFulfilled.then(
+      ({ data }) => (call.dispatch as AppDispatch)(keepCart(data)),
+      () => undefined,
+    );
+  },
+};
+
+export const cartApi = api.injectEndpoints({
   endpoints: build => ({
     getCart: query(build, endpoints.getCart, { providesTags: ['Cart'] }),
+    setCartLine: mutation(build, endpoints.setCartLine),
+    addCartLines: mutation(build, endpoints.addCartLines, keepsReply),
+    removeCartQuote: mutation(build, endpoints.removeCartQuote, {
+      ...keepsReply,
+      invalidatesTags: ['Rfq'],
+    }),
+    dismissCartNotices: mutation(build, endpoints.dismissCartNotices, keepsReply),
   }),
 });
 
-export const { useGetCartQuery } = cartApi;
+export const selectSavedCart = cartApi.endpoints.getCart.select();
+
+export const {
+  useGetCartQuery,
+  useAddCartLinesMutation,
+  useRemoveCartQuoteMutation,
+  useDismissCartNoticesMutation,
+} = cartApi;

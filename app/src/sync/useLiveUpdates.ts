@@ -7,7 +7,7 @@ import { api, type Tag } from '../services/api';
 import { serverUrl } from '../services/serverUrl';
 import type { AppThunk } from '../store';
 
-const staleAfter: Record<LiveChannel, Tag[]> = { orders: ['Order'], rfqs: ['Rfq', 'Cart'] };
+const staleAfter: Record<LiveChannel, Tag[]> = { orders: ['Order', 'Cart'], rfqs: ['Rfq', 'Cart'] };
 
 /** Events come in bursts, above all for staff, who hear of every company. */
 const GATHER_MS = 150;

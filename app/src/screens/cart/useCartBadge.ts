@@ -1,5 +1,8 @@
+import { useCart } from '../../hooks/useCart';
 import { useGetCartQuery } from '../../services/cartApi';
 
+/** The tab bar is always there, so this also keeps the cart loaded for every screen. */
 export function useCartBadge(): number {
-  return useGetCartQuery().data?.lines.length ?? 0;
+  useGetCartQuery();
+  return useCart()?.lines.length ?? 0;
 }
