@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { customers, type Endpoint } from './endpoint';
-import { idField, quantityField } from './fields';
+import { idField, listField, quantityField } from './fields';
 import { id, money, rate } from './replies';
 
 /** What cart and order lines share. A free-text line has no product, and an empty SKU. */
@@ -83,10 +83,7 @@ export const cartEndpoints = {
     access: customers,
     idempotent: true,
     body: z.object({
-      lines: z
-        .array(z.object({ productId: idField, qty: quantityField }))
-        .min(1)
-        .max(limits.cartLines),
+      lines: listField(z.object({ productId: idField, qty: quantityField }), 1, limits.cartLines),
     }),
     reply: cartSchema,
   },

@@ -52,6 +52,18 @@ export const dayField = z.iso.date().refine(day => day >= '1900', reportAs('date
 export const quantityField = z.int().min(1).max(limits.quantity);
 export const reasonBody = z.object({ reason: optionalText(limits.longTextLength) });
 
+/** A list that is refused for its length without every item of a huge one being checked first. */
+export function listField<Item extends z.ZodType>(
+  item: Item,
+  min: number,
+  max: number,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return z.preprocess(
+    (items: z.input<Item>[]) => (Array.isArray(items) ? items.slice(0, max + 1) : items),
+    z.array(item).min(min).max(max),
+  );
+}
+
 /** A yes-or-no query parameter. */
 export const flagParam = z
   .union([z.boolean(), z.stringbool({ truthy: ['true'], falsy: ['false'] })])

@@ -3,7 +3,15 @@ import { limits } from '../limits';
 import { reportAs } from '../problems';
 import { stockStates } from '../stock';
 import { anyMember, type Endpoint, staff } from './endpoint';
-import { idField, priceField, quantityField, shortTextField, text, vatRateField } from './fields';
+import {
+  idField,
+  listField,
+  priceField,
+  quantityField,
+  shortTextField,
+  text,
+  vatRateField,
+} from './fields';
 import { id, money, rate } from './replies';
 
 /** A product in a list, at the caller's own price. Image URLs are paths on the server. */
@@ -44,10 +52,11 @@ const productSchema = itemSchema.extend({
 });
 export type Product = z.infer<typeof productSchema>;
 
-const specRowsField = z
-  .array(z.object({ name: shortTextField, value: text(limits.shortTextLength) }))
-  .max(limits.specsPerProduct)
-  .refine(rows => new Set(rows.map(row => row.name)).size === rows.length, reportAs('repeated'));
+const specRowsField = listField(
+  z.object({ name: shortTextField, value: text(limits.shortTextLength) }),
+  0,
+  limits.specsPerProduct,
+).refine(rows => new Set(rows.map(row => row.name)).size === rows.length, reportAs('repeated'));
 
 function toSpecRows(specs: SpecRow[] | Record<string, string>): unknown {
   if (Array.isArray(specs) || typeof specs !== 'object' || specs === null) return specs;

@@ -10,6 +10,7 @@ import {
   dayField,
   flagParam,
   idField,
+  listField,
   optionalText,
   pageParams,
   priceField,
@@ -129,7 +130,7 @@ export const rfqEndpoints = {
     body: z.object({
       neededBy: dayField,
       note: optionalText(limits.longTextLength),
-      lines: z.array(newRfqLine).min(1).max(limits.rfqLines),
+      lines: listField(newRfqLine, 1, limits.rfqLines),
     }),
     reply: rfqSchema,
   },
@@ -176,7 +177,7 @@ export const rfqEndpoints = {
     access: staff,
     idempotent: true,
     body: z.object({
-      lines: z.array(newQuoteLine).min(1).max(limits.rfqLines),
+      lines: listField(newQuoteLine, 1, limits.rfqLines),
       leadDays: z.int().min(0).max(limits.leadDays),
       validUntil: dayField,
       label: optionalText(limits.shortTextLength),

@@ -20,21 +20,23 @@ export function newLink(lifeMs: number): NewLink {
   return { issued: { id, token, expiresAt }, stored: { id, tokenHash: digest(token), expiresAt } };
 }
 
-/** The link with this token, if it can still be used. Guesses are throttled by address. */
+/** The link with this token, if it can still be used. */
 export async function openLink<Table extends LinkTable>(
   db: Database,
   table: Table,
   token: string,
   address: string,
 ): Promise<Selectable<Tables[Table]>> {
-  const link = await throttled(db, linkAllowances(address), () =>
-    db.query
-      .selectFrom(table as LinkTable)
-      .selectAll()
-      .where('tokenHash', '=', digest(token))
-      .executeTakeFirst(),
-  );
-  if (!link) throw new Refusal('link_unknown');
+  const link = await db.query
+    .selectFrom(table as LinkTable)
+    .selectAll()
+    .where('tokenHash', '=', digest(token))
+    .executeTakeFirst();
+  if (!link) {
+    // Only misses are slowed: a token is too long to guess, and a guesser must not block others.
+    await throttled(db, linkAllowances(address), async () => undefined);
+    throw new Refusal('link_unknown');
+  }
   if (link.usedAt) throw new Refusal('link_used');
   if (link.expiresAt <= now()) {
     throw new Refusal(table === 'invites' ? 'invite_expired' : 'link_expired');
