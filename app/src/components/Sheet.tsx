@@ -27,6 +27,8 @@ interface SheetProps {
   onClose: () => void;
   /** Scrolls, with 16 points between children. Unmounted while the sheet is closed. */
   children?: ReactNode;
+  /** Stays in view above the body. */
+  header?: ReactNode;
   /** Stays in view below the body and above the keyboard. */
   footer?: ReactNode;
   /** A quiet button beside the title. */
@@ -57,7 +59,15 @@ function useSlideIn(distance: number): Animated.Value {
   return offset;
 }
 
-function Panel({ title, onClose, children, footer, action, tall }: SheetProps): ReactElement {
+function Panel({
+  title,
+  onClose,
+  children,
+  header,
+  footer,
+  action,
+  tall,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
@@ -97,6 +107,7 @@ function Panel({ title, onClose, children, footer, action, tall }: SheetProps): 
               </View>
             }
           />
+          {header ? <View className="px-5 pb-2">{header}</View> : null}
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="gap-4 px-5 pb-5 pt-1"

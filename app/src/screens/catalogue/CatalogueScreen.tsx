@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useSelection } from '../../navigation/pane';
 import { Screen } from '../../navigation/Screen';
-import { useSearchProductsInfiniteQuery } from '../../services/catalogueApi';
+import { useSearchProductsInfiniteQuery } from '../../services/productApi';
 
 export function CatalogueScreen(): ReactElement {
   const { t } = useTranslation();

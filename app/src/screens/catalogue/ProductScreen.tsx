@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
-import { useGetProductQuery } from '../../services/catalogueApi';
+import { useGetProductQuery } from '../../services/productApi';
 
 export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
   const { t } = useTranslation();
