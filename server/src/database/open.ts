@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { type Settings, StartupError } from '../settings';
+import { StorageUnavailable } from './errors';
 import { ChangeFeed } from './events';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
@@ -21,7 +22,11 @@ function openEmbedded(dataDir: string, feed: ChangeFeed, standing: Standing): Da
     if (existsSync(file)) return openSqlite(file, feed);
     throw new StartupError(`There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL.`);
   }
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  } catch (error) {
+    throw new StorageUnavailable(error);
+  }
   const release = claimExclusively(join(dataDir, 'server.lock'));
   if (!release) {
     throw new StartupError(

@@ -3,6 +3,15 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { SETUP_TOKEN } from './people';
+
+/** What every server under test starts with. */
+export const quietSettings = {
+  PORT: '0',
+  SETUP_TOKEN,
+  LOG_LEVEL: 'error',
+  RATE_LIMIT_PER_MINUTE: '0',
+};
 
 /** A PostgreSQL server on which the tests may create databases. Without one they use SQLite. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
