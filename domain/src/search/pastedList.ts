@@ -14,12 +14,14 @@ export interface PastedLine {
 interface Columns {
   sku: number;
   qty: number;
+  count: number;
 }
 
 const SKU_HEADER =
   /^(sku|code|(item|part|product|article|art(ikel)?)\W*(no|nr|number|nummer|code|id)?)\W*$/i;
 const QTY_HEADER = /^((order )?(qty|quantity)|amount|count|pcs|menge|anzahl|stück|stk)\W*$/i;
 const BULLET = /^(?:>\s*)*(?:[•·◦▪‣]\s*|[-*–—]\s+|\d{1,3}[.)]\s+(?=\S+[\s,;]+\S|.*\p{L}))?/u;
+const SENTENCE_END = /^([^,;\t]+ \d+)[,;.] ?$/;
 const QUOTED = /^["“„'‘](.*)["”“'’]$/;
 const UNIT = '(?:x|×|pcs?|pieces?|ea|each|units?|stk|stück|st)\\.?';
 const QTY = `(?:(?:x|×|\\*|qty:?|menge:?)\\s*)?(-?\\d[\\d.,'’\\u00a0\\u202f]*)(?:\\s*${UNIT})?`;
@@ -53,13 +55,13 @@ function columnsOf(line: string): Columns | null {
   for (const cells of [cellsOf(line), line.trim().split(/\s+/)]) {
     const sku = cells.findIndex(cell => SKU_HEADER.test(cell));
     const qty = cells.findIndex(cell => QTY_HEADER.test(cell));
-    if (sku >= 0 && (qty >= 0 || cells.length === 1)) return { sku, qty };
+    if (sku >= 0 && (qty >= 0 || cells.length === 1)) return { sku, qty, count: cells.length };
   }
   return null;
 }
 
 function readCells(cells: string[], columns: Columns | null): LineReading {
-  if (columns && columns.qty >= 0 && cells[columns.sku]) {
+  if (columns && columns.qty >= 0 && cells.length >= columns.count && cells[columns.sku]) {
     const qty = cells[columns.qty];
     return qty ? { sku: cells[columns.sku], qty: readQuantity(qty) } : { sku: cells[columns.sku] };
   }
@@ -106,7 +108,10 @@ export function parsePastedList(text: string, mostLines = Infinity): PastedLine[
     const header = columnsOf(line);
     if (header) columns = header;
     else
-      lines.push({ text: pasted.trim(), readings: readingsOf(line.replace(BULLET, ''), columns) });
+      lines.push({
+        text: pasted.trim(),
+        readings: readingsOf(line.replace(BULLET, '').replace(SENTENCE_END, '$1'), columns),
+      });
   }
   return lines;
 }

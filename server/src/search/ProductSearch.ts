@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
+  type ContractTerm,
   type FoundItem,
   limits,
   type LookupLine,
@@ -10,7 +11,7 @@ import type { Caller } from '../accounts/caller';
 import { toItem } from '../catalogue/items';
 import type { Database } from '../database/types';
 import { invalidField, Refusal } from '../http/refusal';
-import { readOwnPrices } from '../pricing/ownPrices';
+import { priceFrom } from '../pricing/ownPrices';
 import { CompanyOverlays } from './CompanyOverlays';
 import { IndexFollower } from './IndexFollower';
 import { type ResolvedLine, resolveLine } from './query/lookup';
@@ -103,12 +104,14 @@ export class ProductSearch {
     const items: ItemsBySlot = new Map();
     if (slots.length === 0) return items;
     const { index } = this.follower;
-    const rows = await selectItems(this.db, { seqs: slots.map(slot => index.seqs[slot]) });
-    const priceOf = await readOwnPrices(
-      this.db,
-      caller,
-      rows.map(row => row.id),
-    );
+    const seqs = slots.map(slot => index.seqs[slot]);
+    const rows = await selectItems(this.db, { seqs, priceListId: caller.priceListId });
+    const termsOf = new Map<string, ContractTerm[]>();
+    for (const { id, price, validFrom, validTo } of rows) {
+      if (price === null || validFrom === null) continue;
+      termsOf.set(id, [...(termsOf.get(id) ?? []), { price, validFrom, validTo }]);
+    }
+    const priceOf = priceFrom(termsOf, caller.today);
     for (const row of rows) {
       const slot = index.slotOf(row.seq);
       // The index hears a moment late of what another process has archived.

@@ -65,11 +65,16 @@ export async function readInStock(
   return (await selectStock(db, { ids })).map(row => [row.seq, isInStock(row)]);
 }
 
-export const selectItems = prepared(({ query, flavour }, args: { seqs: readonly number[] }) =>
-  query
-    .selectFrom('products')
-    .select(['seq', ...itemColumns])
-    .where(flavour.isAnyOf('seq', args.seqs)),
+/** A row for each of a product's contract terms, or one without a term. One read serves a page. */
+export const selectItems = prepared(
+  ({ query, flavour }, args: { seqs: readonly number[]; priceListId: string | null }) =>
+    query
+      .selectFrom('products')
+      .leftJoin('priceEntries', join =>
+        join.on('priceListId', '=', args.priceListId).onRef('productId', '=', 'products.id'),
+      )
+      .select(['seq', ...itemColumns, 'price', 'validFrom', 'validTo'])
+      .where(flavour.isAnyOf('seq', args.seqs)),
 );
 
 /** By product `seq`: the prices of a list that are in force on the day. */

@@ -11,6 +11,8 @@ const { find } = shopOf(
   { sku: '0042', name: 'Padded' },
   { sku: '42', name: 'Unpadded' },
   { sku: 'DW745X', name: 'Table saw' },
+  '1-Handle tap',
+  'Panel 48 in. x 96 in.',
   { sku: '+/-', name: 'Polarity label' },
   { name: 'Drill', brand: 'Bosch', categoryId: 'Tools > Power tools' },
   ...['Seal 0452', 'Crème fraîche', 'Weißbier', 'Løiten', 'Digital micrometer', 'Nitrile glove'],
@@ -85,6 +87,8 @@ it.each([
   ['8 foot ladders', 'Ladder 8 ft.'],
   ['two way', '2-Way splitter'],
   ['10 kohm', 'Resistor 10kΩ'],
+  ['single handle', '1-Handle tap'],
+  ['4x8 panel', 'Panel 48 in. x 96 in.'],
   ['12000btu', 'Heater 12,000 BTU'],
   ['bosch drill', 'Drill'],
   ['power tools', 'Drill'],
@@ -140,6 +144,15 @@ describe('a word that matches nothing', () => {
     expect(shop.find('hoase').correctedQuery).toBe('house');
   });
 
+  it('stays if only another first letter would mend it, and the rest does not agree', () => {
+    const shop = shopOf('Feed trough', 'String trimmer');
+    expect(shop.find('weed trimmer')).toMatchObject({
+      correctedQuery: null,
+      similar: ['String trimmer'],
+    });
+    expect(shop.find('weed trough').correctedQuery).toBe('feed trough');
+  });
+
   it('stays if it is a number, or two slips from a short word', () => {
     expect(find('seal 0453').correctedQuery).toBeNull();
     expect(find('vulvo').correctedQuery).toBeNull();
@@ -167,6 +180,16 @@ describe('similar products', () => {
     expect(similar).toHaveLength(9);
     expect(similar[0]).toBe('Titanium nut');
     expect(shop.find('titanium bolt', { page: 2 }).similar).toEqual([]);
+  });
+
+  it.each([
+    ['bathroom vanity', 'Modern white bath vanity', 'Oak vanity'],
+    ['ryobi18v drill', 'Ryobi cordless drill, 18-Volt', 'Hand drill'],
+    ['cannon camera', 'Canon compact digital camera', 'Toy camera'],
+  ])('are ordered by a looser reading of %s', (typed, better, worse) => {
+    const { similar } = shopOf(worse, better, 'Confetti cannon').find(typed);
+    expect(similar[0]).toBe(better);
+    expect(similar).toContain(worse);
   });
 
   it('obey the filters', () => {

@@ -40,7 +40,9 @@ export function rewardCloseness(
     let position = 0;
     for (let at = starts[slots[match]], end = at + lengths[slots[match]]; at < end; at++) {
       const word = wordOfToken(values[at]);
-      if (isAtomToken(values[at])) position += word === 0 ? 2 : 1;
+      // The name ends here.
+      if (word === 0) break;
+      if (isAtomToken(values[at])) position++;
       let hits = termsOfWord[word];
       let inPhrase = 0;
       for (let each = 0; each < phrases.length; each++) {

@@ -1,5 +1,6 @@
 import { foldText } from '@b2b/domain';
 import distance from 'damerau-levenshtein';
+import type { Dictionary } from '../store/Dictionary';
 import type { ProductIndex } from '../store/ProductIndex';
 import { slotOfPosting } from '../store/WordIndex';
 import { gather, keepMatches } from './gather';
@@ -11,6 +12,7 @@ export type IsVisible = (slot: number) => boolean;
 const SHORTEST_WORD = 3;
 /** A shorter word is one slip from too many others to be corrected without the rest agreeing. */
 const SHORTEST_ALONE = 4;
+const SHORTEST_WITH_ANY_START = 6;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 const SHORTEST_HALF = 3;
 
@@ -30,6 +32,8 @@ interface Evidence {
   index: ProductIndex;
   isVisible: IsVisible;
   context: Uint8Array;
+  hasContext: boolean;
+  hasOtherWords: boolean;
 }
 
 function isKnown(index: ProductIndex, term: ResolvedTerm, isVisible: IsVisible): boolean {
@@ -70,15 +74,20 @@ function likenessOf(typed: string, word: string): number {
   return (soundsAlike ? Points.sameSound : 0) + (typed[0] === word[0] ? Points.sameStart : 0);
 }
 
-function respellings(evidence: Evidence, typed: string, slips: number): Candidate[] {
-  const { dictionary } = evidence.index.words;
-  return dictionary.lookalikesOf(typed, slips).flatMap(word => {
+export function wordsWithSlips(dictionary: Dictionary, typed: string, slips: number): number[] {
+  return dictionary.lookalikesOf(typed, slips).filter(word => {
     const text = dictionary.texts[word];
-    if (slips > 1 && text[0] !== typed[0] && text[1] !== typed[1]) return [];
-    const candidate = distance(typed, text).steps === slips && weigh(evidence, word);
+    const startsAlike = text[0] === typed[0] || text[1] === typed[1];
+    return (slips === 1 || startsAlike) && distance(typed, text).steps === slips;
+  });
+}
+
+function respellings(evidence: Evidence, typed: string, slips: number): Candidate[] {
+  return wordsWithSlips(evidence.index.words.dictionary, typed, slips).flatMap(word => {
+    const candidate = weigh(evidence, word);
     if (!candidate) return [];
-    const points = candidate.points + likenessOf(typed, text) + (slips - 1) * Points.secondSlip;
-    return [{ ...candidate, points }];
+    const points = likenessOf(typed, candidate.text) + (slips - 1) * Points.secondSlip;
+    return [{ ...candidate, points: candidate.points + points }];
   });
 }
 
@@ -101,16 +110,22 @@ function splits(evidence: Evidence, typed: string): Candidate[] {
   return found;
 }
 
-function correctionOf(evidence: Evidence, typed: string, hasContext: boolean): string | undefined {
+function correctionOf(evidence: Evidence, typed: string): string | undefined {
+  const { hasContext, hasOtherWords } = evidence;
   let candidates = [...respellings(evidence, typed, 1), ...splits(evidence, typed)];
-  const isSettled = (): boolean => candidates.some(each => each.fitsTheRest || !hasContext);
+  const isPlausible = (candidate: Candidate): boolean => candidate.fitsTheRest || !hasContext;
+  const isSettled = (): boolean => candidates.some(isPlausible);
   if (!isSettled() && typed.length > SHORTEST_ALONE && typed.endsWith('s')) {
-    candidates.push(...respellings(evidence, typed.slice(0, -1), 1));
+    candidates.push(...respellings(evidence, typed.slice(0, -1), 1).filter(isPlausible));
   }
   if (!isSettled() && typed.length >= SHORTEST_WITH_TWO_SLIPS) {
-    candidates.push(...respellings(evidence, typed, 2));
+    candidates.push(...respellings(evidence, typed, 2).filter(isPlausible));
   }
-  if (typed.length < SHORTEST_ALONE) candidates = candidates.filter(each => each.fitsTheRest);
+  // "Weed" is more likely a word that the catalogue lacks than a slip for "feed".
+  const isShort = hasOtherWords && typed.length < SHORTEST_WITH_ANY_START;
+  const standsAlone = ({ text }: Candidate): boolean =>
+    typed.length >= SHORTEST_ALONE && (!isShort || text[0] === typed[0]);
+  candidates = candidates.filter(each => each.fitsTheRest || standsAlone(each));
   return candidates.sort((a, b) => b.points - a.points || (a.text < b.text ? -1 : 1))[0]?.text;
 }
 
@@ -138,9 +153,11 @@ export function correctQuery(
   const { slots, count } = gather(index, rest);
   const context = contextScratch.sized(index.size);
   for (let at = 0; at < count; at++) context[slots[at]] = 1;
+  const hasOtherWords = rest.length > 0;
+  const evidence = { index, isVisible, context, hasContext: count > 0, hasOtherWords };
   const corrections = new Map<string, string>();
   for (const { text } of misspelt) {
-    const correction = correctionOf({ index, isVisible, context }, text, count > 0);
+    const correction = correctionOf(evidence, text);
     if (correction) corrections.set(text, correction);
   }
   for (let at = 0; at < count; at++) context[slots[at]] = 0;

@@ -33,29 +33,36 @@ function brandFacet(
   return facet;
 }
 
-/** The top level and the children of each category on the open path, by name within a level. */
+/** The largest of a level's categories that hold a match, in the level's own order. */
+function largestOf(level: Int32Array, counts: Int32Array): number[] {
+  const filled: number[] = [];
+  for (let at = 0; at < level.length; at++) if (counts[level[at]] > 0) filled.push(at);
+  if (filled.length > FACET_SIZE) {
+    const largestFirst: Order = (a, b) => counts[level[b]] - counts[level[a]] || a - b;
+    keepFirst(filled, FACET_SIZE, largestFirst).sort((a, b) => a - b);
+  }
+  return filled.map(at => level[at]);
+}
+
+/** The top level, and the children of each category on the open path. */
 function categoryFacet(
   { categories }: ProductIndex,
   counts: Int32Array,
   openId: string | undefined,
 ): Facets['categories'] {
-  const addUp = ({ code, children }: CategoryNode): number => {
-    for (const child of children) counts[code] += addUp(child);
-    return counts[code];
-  };
-  categories.roots.forEach(addUp);
-  const openPath = categories.find(openId ?? null)?.path ?? [];
+  const links = categories.upwardLinks;
+  for (let at = 0; at < links.length; at += 2) counts[links[at + 1]] += counts[links[at]];
+  const openPath = categories.find(openId ?? null)?.path.map(node => node.code) ?? [];
   const facet: Facets['categories'] = [];
-  for (const level of [categories.roots, ...openPath.map(node => node.children)]) {
-    const filled = level.filter(node => counts[node.code] > 0);
-    const largestFirst: Order = (a, b) => counts[filled[b].code] - counts[filled[a].code] || a - b;
-    const largest = keepFirst([...filled.keys()], FACET_SIZE, largestFirst).sort((a, b) => a - b);
-    const shown = largest.map(at => filled[at]);
-    shown.push(...openPath.filter(node => level.includes(node) && !shown.includes(node)));
-    for (const { id, name, parentId, code } of shown) {
+  [0, ...openPath].forEach((parentCode, depth) => {
+    const level = categories.levels.get(parentCode);
+    const shown = level ? largestOf(level, counts) : [];
+    if (depth < openPath.length && !shown.includes(openPath[depth])) shown.push(openPath[depth]);
+    for (const code of shown) {
+      const { id, name, parentId } = categories.nodes[code] as CategoryNode;
       facet.push({ id, name, parentId, count: counts[code] });
     }
-  }
+  });
   return facet;
 }
 

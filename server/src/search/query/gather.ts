@@ -1,4 +1,5 @@
 import type { ProductIndex } from '../store/ProductIndex';
+import { countsAsWord } from '../text/queryTerms';
 import {
   type Field,
   FULL_GRADE,
@@ -57,60 +58,95 @@ function gradeTerm({ words }: ProductIndex, term: ResolvedTerm, field: Field): v
   for (const phrase of term.phrases) gradeByPhrase(words, phrase, field);
 }
 
+/** What each product in the field has scored and missed so far, and what it may miss. */
+interface Standings extends Tolerance {
+  scores: Float64Array;
+  wordsMissed: Uint8Array;
+  weightMissed: Float64Array;
+}
+
+/** Scores the field for a term, drops those that now miss too much, and counts the rest. */
+function settle(
+  field: Field,
+  standings: Standings,
+  gain: number,
+  words: number,
+  weight: number,
+): number {
+  const { grades, slots, count } = field;
+  const { scores, wordsMissed, weightMissed, missedWords, missedWeight } = standings;
+  const worth = gain / FULL_GRADE;
+  let kept = 0;
+  for (let at = 0; at < count; at++) {
+    const slot = slots[at];
+    const grade = grades[slot];
+    if (grade !== UNMATCHED) {
+      scores[kept] = scores[at] + grade * worth;
+      wordsMissed[kept] = wordsMissed[at];
+      weightMissed[kept] = weightMissed[at];
+    } else if (
+      wordsMissed[at] + words <= missedWords ||
+      weightMissed[at] + weight <= missedWeight
+    ) {
+      scores[kept] = scores[at];
+      wordsMissed[kept] = wordsMissed[at] + words;
+      weightMissed[kept] = weightMissed[at] + weight;
+    } else {
+      grades[slot] = 0;
+      continue;
+    }
+    grades[slot] = UNMATCHED;
+    slots[kept++] = slot;
+  }
+  return kept;
+}
+
+function dismiss({ grades, slots, count }: Field): void {
+  // Clearing it all is quicker than clearing more than a few in no order.
+  if (count > grades.length / 64) grades.fill(0);
+  else for (let at = 0; at < count; at++) grades[slots[at]] = 0;
+}
+
 /**
  * The products that match the terms, archived ones too, each scored about 0 to 1 by how well.
  * It starts with the rarest term, and later terms only narrow the field once nothing new can join.
+ * Hints only add to the scores.
  */
 export function gather(
   index: ProductIndex,
   terms: ResolvedTerm[],
-  tolerance = EVERY_TERM,
+  { missedWords, missedWeight } = EVERY_TERM,
+  hints: ResolvedTerm[] = [],
 ): Matches {
   const { slots, scores } = noMatches(index);
-  const grades = gradeScratch.sized(index.size);
-  const missedWords = missedWordScratch.sized(index.size);
-  const missedWeight = missedWeightScratch.sized(index.size);
-  const field: Field = { grades, slots, count: 0, isOpen: true };
+  const wordsMissed = missedWordScratch.sized(index.size);
+  const weightMissed = missedWeightScratch.sized(index.size);
+  const standings = { scores, wordsMissed, weightMissed, missedWords, missedWeight };
+  const field: Field = { grades: gradeScratch.sized(index.size), slots, count: 0, isOpen: true };
   const totalWeight = terms.reduce((sum, term) => sum + term.weight, 0);
-  const { missedWords: wordBound, missedWeight: weightBound } = tolerance;
   // What a product that joins now has missed.
   let wordsSoFar = 0;
   let weightSoFar = 0;
   for (const term of terms.toSorted((a, b) => a.cost - b.cost)) {
-    field.isOpen = wordsSoFar <= wordBound || weightSoFar <= weightBound;
+    field.isOpen = wordsSoFar <= missedWords || weightSoFar <= missedWeight;
     if (!field.isOpen && field.count === 0) break;
     const earlier = field.count;
     gradeTerm(index, term, field);
-    const words = term.term.kind === 'filler' ? 0 : 1;
+    scores.fill(0, earlier, field.count);
+    wordsMissed.fill(wordsSoFar, earlier, field.count);
+    weightMissed.fill(weightSoFar, earlier, field.count);
+    const words = Number(countsAsWord(term.term));
     const weight = term.weight / totalWeight;
-    const worth = weight / FULL_GRADE;
-    let kept = 0;
-    for (let at = 0; at < field.count; at++) {
-      const slot = slots[at];
-      const grade = grades[slot];
-      let score = at < earlier ? scores[at] : 0;
-      let lostWords = at < earlier ? missedWords[at] : wordsSoFar;
-      let lostWeight = at < earlier ? missedWeight[at] : weightSoFar;
-      if (grade !== UNMATCHED) score += grade * worth;
-      else {
-        lostWords += words;
-        lostWeight += weight;
-        if (lostWords > wordBound && lostWeight > weightBound) {
-          grades[slot] = 0;
-          continue;
-        }
-      }
-      grades[slot] = UNMATCHED;
-      slots[kept] = slot;
-      scores[kept] = score;
-      missedWords[kept] = lostWords;
-      missedWeight[kept++] = lostWeight;
-    }
-    field.count = kept;
+    field.count = settle(field, standings, weight, words, weight);
     wordsSoFar += words;
     weightSoFar += weight;
   }
-  for (let at = 0; at < field.count; at++) grades[slots[at]] = 0;
+  field.isOpen = false;
+  for (const hint of hints) {
+    gradeTerm(index, hint, field);
+    settle(field, standings, hint.weight / totalWeight, 0, 0);
+  }
+  dismiss(field);
   return { count: field.count, slots, scores };
 }
 

@@ -36,11 +36,20 @@ const Quality = {
   kin: 0.72,
   wordStart: 0.58,
   insideWord: 0.3,
+  /** A long word inside another is no accident: "driver" in "screwdriver". */
+  insideCompound: 0.48,
   numberStart: 0.36,
   insideNumber: 0.2,
   partOfSku: 0.6,
 };
-const FILLER_WEIGHT = 0.12;
+const SHORTEST_IN_COMPOUND = 5;
+const weightByKind: Record<Term['kind'], number> = {
+  word: 1,
+  code: 1,
+  number: 1,
+  letter: 0.5,
+  filler: 0.12,
+};
 const HEAD_WEIGHT = 1.25;
 const LONGEST_JOINED_WORD = 30;
 
@@ -60,6 +69,13 @@ function wholeWords(dictionary: Dictionary, text: string): { same: number[]; kin
   const singular = dictionary.find(germanSingularOf(text) ?? '');
   if (singular) found.kin.push(singular);
   return found;
+}
+
+/** The word itself, its plural or singular, and its other spellings. */
+export function sameWords(dictionary: Dictionary, text: string): number[] {
+  const { same } = wholeWords(dictionary, text);
+  const exact = dictionary.find(text);
+  return exact ? [exact, ...same] : same;
 }
 
 function groupsOf(dictionary: Dictionary, reading: Reading & { text: string }): WordGroup[] {
@@ -83,9 +99,13 @@ function groupsOf(dictionary: Dictionary, reading: Reading & { text: string }): 
   add(kin, Quality.kin);
   // 12 is no closer to 120 than to any other number, while "dril" is most of "drill".
   const isNumber = /\d$/.test(text);
-  add(dictionary.grams.startingWith(text), isNumber ? Quality.numberStart : Quality.wordStart);
+  add(
+    dictionary.grams.startingWith(text),
+    isNumber || text.length === 1 ? Quality.numberStart : Quality.wordStart,
+  );
   if (match === 'part' && text.length > 1) {
-    add(dictionary.grams.holding(text), isNumber ? Quality.insideNumber : Quality.insideWord);
+    const inWord = text.length < SHORTEST_IN_COMPOUND ? Quality.insideWord : Quality.insideCompound;
+    add(dictionary.grams.holding(text), isNumber ? Quality.insideNumber : inWord);
   }
   return groups;
 }
@@ -124,8 +144,7 @@ function splitPhrases(index: WordIndex, text: string): Phrase[] {
   for (let at = 2; at <= text.length - 2 && text.length <= LONGEST_JOINED_WORD; at++) {
     const first = dictionary.find(text.slice(0, at));
     if (!first) continue;
-    const rest = text.slice(at);
-    const lastWords = [dictionary.find(rest) ?? [], wholeWords(dictionary, rest).same].flat();
+    const lastWords = sameWords(dictionary, text.slice(at));
     const qualityOfLast = (word: number): number =>
       lastWords.includes(word) ? Quality.otherSpelling : 0;
     phrases.push(...newPhrase(index, [first], lastWords, qualityOfLast));
@@ -144,16 +163,18 @@ export function resolveTerm({ words, size }: ProductIndex, term: Term): Resolved
   }
   let cost = 0;
   let frequency = 1;
+  // Looser matches make a term less rare only so far as it has no better ones.
+  const best = Math.max(...groups.map(group => group.quality));
   for (const group of groups) {
     const count = postingCount(words, group.words);
     cost += count;
-    frequency += count * group.quality ** 3;
+    frequency += count * (group.quality / best) ** 3;
   }
   for (const { anchors } of phrases) {
     const count = postingCount(words, anchors);
     cost += count;
     frequency += count / 10;
   }
-  const emphasis = term.kind === 'filler' ? FILLER_WEIGHT : term.isHead ? HEAD_WEIGHT : 1;
+  const emphasis = term.isHead ? HEAD_WEIGHT : weightByKind[term.kind];
   return { term, groups, phrases, cost, weight: emphasis * Math.log(2 + size / frequency) };
 }

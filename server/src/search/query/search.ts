@@ -87,7 +87,7 @@ export function search(
   let similar: number[] = [];
   const room = Math.min(ENOUGH_MATCHES, pageSize) - total;
   if (query && terms.length > 0 && page === 1 && room > 0 && exactSku === undefined) {
-    const others = gatherSimilar(index, query, terms);
+    const others = gatherSimilar(index, query, terms, hasMatches);
     narrow(index, others, request, overlay);
     if (total > 0) keepMatches(others, slot => !ranked.includes(slot));
     similar = rank(index, others, { sort: 'relevance', overlay, terms }, room);

@@ -18,32 +18,40 @@ const pathText = (node: CategoryNode | undefined): string | undefined =>
   node?.path.map(step => step.name).join('\n');
 
 export class CategoryTree {
-  roots: CategoryNode[] = [];
   /** By code. Code 0 stands for no category. */
   nodes: (CategoryNode | undefined)[] = [undefined];
+  /** Each category's code and then its parent's, children first: the order in which counts add up. */
+  upwardLinks = new Int32Array(0);
+  /** By the parent's code: its children's codes, in the order of their names. */
+  levels = new Map<number, Int32Array>();
   private readonly codes = new Map<string, number>();
 
   /** Takes the whole tree, and returns the codes of the categories whose path now reads otherwise. */
   replace(rows: readonly Category[]): number[] {
     const before = this.nodes;
     const nodes = rows
-      .map((row): CategoryNode => {
-        const words = labelWords(row.name, Place.category);
+      .map(({ id, name, parentId }): CategoryNode => {
+        const words = labelWords(name, Place.category);
         const meanings = new Set(words.map(({ text }) => meaningOf(text) ?? text));
-        return { ...row, code: this.codeOf(row.id), path: [], children: [], words, meanings };
+        return {
+          id,
+          name,
+          parentId,
+          code: this.codeOf(id),
+          path: [],
+          children: [],
+          words,
+          meanings,
+        };
       })
       .map(node => ({ node, key: sortNameOf(node.name) }))
       .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
       .map(({ node }) => node);
     this.nodes = new Array(this.codes.size + 1).fill(undefined);
     for (const node of nodes) this.nodes[node.code] = node;
-    this.roots = [];
-    for (const node of nodes) (this.find(node.parentId)?.children ?? this.roots).push(node);
-    const descend = (node: CategoryNode, above: CategoryNode[]): void => {
-      node.path = [...above, node];
-      for (const child of node.children) descend(child, node.path);
-    };
-    for (const root of this.roots) descend(root, []);
+    const roots: CategoryNode[] = [];
+    for (const node of nodes) (this.find(node.parentId)?.children ?? roots).push(node);
+    this.link(roots);
     return nodes
       .filter(node => before[node.code] && pathText(before[node.code]) !== pathText(node))
       .map(node => node.code);
@@ -63,6 +71,25 @@ export class CategoryTree {
     const top = this.find(id);
     if (top) mark(top);
     return inside;
+  }
+
+  private link(roots: CategoryNode[]): void {
+    const links: number[] = [];
+    this.levels = new Map();
+    const descend = (level: CategoryNode[], above: CategoryNode[]): void => {
+      const parentCode = above.at(-1)?.code ?? 0;
+      this.levels.set(
+        parentCode,
+        Int32Array.from(level, node => node.code),
+      );
+      for (const node of level) {
+        node.path = [...above, node];
+        if (node.children.length > 0) descend(node.children, node.path);
+        if (parentCode !== 0) links.push(node.code, parentCode);
+      }
+    };
+    descend(roots, []);
+    this.upwardLinks = Int32Array.from(links);
   }
 
   private codeOf(id: string): number {

@@ -38,16 +38,19 @@ const variants = [
   'square sq',
   'cubic cu',
   'package pkg',
+  'cd cds',
+  'pc pcs',
 ];
+
+/** A short word's last "s" is seldom a plural: "gas", "abs", "ups". */
+const stemOf = (word: string): string => (word.length > 3 ? stemmer(word) : word);
 
 const stemOfVariant = new Map(
   variants.flatMap(line => {
-    const stems = line.split(' ').map(word => stemmer(word));
+    const stems = line.split(' ').map(stemOf);
     return stems.map(stem => [stem, stems[0]] as const);
   }),
 );
-// "Valves" is no plural of "valf", nor "leave" a spelling of "leaf": these hold only as written.
-const IRREGULAR_PLURAL = /ves$/;
 
 const numberWords = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
@@ -55,9 +58,8 @@ const numberWords = 'one two three four five six seven eight nine ten eleven twe
 export function meaningOf(word: string): string | undefined {
   if (/^[a-z]{2,30}$/.test(word)) {
     if (numberWords.includes(word)) return String(numberWords.indexOf(word) + 1);
-    const stem = stemmer(word);
-    const isLookalike = stem.endsWith('v') && word.length > 2 && !IRREGULAR_PLURAL.test(word);
-    return isLookalike ? stem : (stemOfVariant.get(stem) ?? stem);
+    const stem = stemOf(word);
+    return stemOfVariant.get(stem) ?? stem;
   }
   return /^(?:[1-9]\d?|\d+\.\d+|(?:\d+-)?\d+\/\d+)$/.test(word) ? String(valueOf(word)) : undefined;
 }
@@ -73,6 +75,13 @@ export function isSameWord(one: string, other: string): boolean {
 /** "Schraube" for "Schrauben", which an English stemmer leaves alone. */
 export function germanSingularOf(word: string): string | undefined {
   return word.length > 5 && /e[lr]?n$/.test(word) ? word.slice(0, -1) : undefined;
+}
+
+const counts = ['single', 'double', 'triple'];
+
+/** "1" for "single" and the other way round, as in "1-handle" and "single handle". */
+export function otherCountOf(word: string): string | undefined {
+  return counts.includes(word) ? String(counts.indexOf(word) + 1) : counts[Number(word) - 1];
 }
 
 /** Words after which a name turns from what the product is to what it suits or comes with. */

@@ -81,10 +81,14 @@ export function nameWords(
   const words: PlacedWord[] = [];
   const chunks = readChunks(foldText(name));
   let inDetail = false;
+  // As in "Faucet in Chrome (Valve Not Included)".
+  let isPastHead = false;
   chunks.forEach((chunk, at) => {
-    inDetail ||= at > 0 && detailWords.has(chunk.atoms[0].text);
+    const { text, kind, gap } = chunk.atoms[0];
+    inDetail ||= at > 0 && detailWords.has(text);
+    isPastHead ||= at > 0 && (inDetail || (text === 'in' && kind !== 'unit' && gap === ' '));
     let place: Place = inDetail ? Place.detail : Place.name;
-    if (!inDetail && chunk.shape === 'words' && endsPhrase(chunks[at + 1])) {
+    if (!isPastHead && chunk.shape === 'words' && endsPhrase(chunks[at + 1])) {
       place = isKind(chunk.atoms[chunk.atoms.length - 1].text) ? Place.kind : Place.head;
     }
     addChunk(words, chunk, place);

@@ -1,7 +1,7 @@
 import { bareText, foldText, limits } from '@b2b/domain';
 import { type Atom, type Chunk, isFractional, isSpelled, joinedText, readChunks } from './atoms';
-import { detailWords, fillerWords } from './meaning';
-import { measureKey, pairKey } from './units';
+import { detailWords, fillerWords, otherCountOf } from './meaning';
+import { inInches, measureKey, pairKey } from './units';
 
 /** One way in which a product can match a term. `quality` is 1 for the best. */
 export type Reading = { quality: number } & (
@@ -13,12 +13,16 @@ export type Reading = { quality: number } & (
 /** Something that a product must match, in any one of its readings. */
 export interface Term {
   text: string;
-  /** Only a word may be corrected. A filler is a word such as "for", or the unit of a size. */
-  kind: 'word' | 'filler' | 'number' | 'code';
+  /** Only a word may be corrected. A filler is a word such as "for", or a unit. */
+  kind: 'word' | 'letter' | 'filler' | 'number' | 'code';
   /** Whether it ends the phrase that names the product, as "bit" does in "drill bit for tile". */
   isHead: boolean;
+  /** Whether it is a number with a unit, or one side of "2 x 4". */
+  isSize: boolean;
   readings: Reading[];
 }
+
+export const countsAsWord = ({ kind }: Term): boolean => kind !== 'filler' && kind !== 'letter';
 
 /** One typed word can hold several terms. Terms are told apart by the bits of an integer. */
 const MAX_TERMS = 24;
@@ -29,12 +33,13 @@ const ONE_SIDE = 0.8;
 type TermsByAtom = Map<Atom, Term>;
 
 function newTerm(text: string, kind: Term['kind'], readings: Reading[]): Term {
-  return { text, kind, isHead: false, readings };
+  return { text, kind, isHead: false, isSize: false, readings };
 }
 
 function wordTerm({ text, kind }: Atom): Term {
   const isFiller = kind === 'unit' || fillerWords.has(text);
-  return newTerm(text, isFiller ? 'filler' : 'word', [{ match: 'part', text, quality: 1 }]);
+  const own = /^[a-z]$/.test(text) ? 'letter' : 'word';
+  return newTerm(text, isFiller ? 'filler' : own, [{ match: 'part', text, quality: 1 }]);
 }
 
 function codeTerm(atoms: Atom[]): Term {
@@ -57,8 +62,9 @@ function numberTerm(atoms: Atom[], at: number): Term {
   const next = atoms[at + 1];
   if (atoms[at - 1]?.kind === 'letters') return codeTerm([atoms[at - 1], atoms[at]]);
   if (next?.kind === 'unit' && !`''"`.includes(next.text)) {
+    // "1.5m" may be the start of "1.5mm". For a whole number, the joined text covers that.
     const phrase: Reading = { match: 'phrase', texts: [text, next.text], quality: 1 };
-    return newTerm(text, 'number', isSpelled(next) ? [phrase] : []);
+    return newTerm(text, 'number', isSpelled(next) && isFractional(atoms[at]) ? [phrase] : []);
   }
   const match = atoms.length === 1 ? 'part' : next ? 'whole' : 'start';
   return newTerm(text, 'number', [{ match, text, quality: 1 }]);
@@ -106,11 +112,15 @@ function addSizeReadings(atoms: Atom[], byAtom: TermsByAtom): void {
       const before = atoms.slice(atoms.indexOf(timesAfter), at);
       add(pairKey(timesAfter.text, text), 1, ...before, ...parts);
       add(pairKey(text, timesAfter.text), ONE_SIDE, ...before, ...parts);
+      // A board that is asked for in feet is often listed in inches.
+      const first = timesAfter.timesAfter ? timesAfter.text : inInches(timesAfter.text);
+      if (!unit) add(pairKey(first, inInches(text)), ONE_SIDE, ...before, ...parts);
     }
   });
   for (const [term, readings] of sized) {
     for (const reading of term.readings) reading.quality *= OUT_OF_SIZE;
     term.readings.push(...readings);
+    term.isSize = true;
   }
 }
 
@@ -120,9 +130,14 @@ function addJoinedReadings(terms: Term[]): void {
     const [first, second] = [terms[at - 1], terms[at]];
     const text = first.text + second.text;
     if (/^\d{1,4}$/.test(text) || /\d[./]/.test(text)) continue;
-    const reading: Reading = { match: 'whole', text, quality: 1 };
-    first.readings.push(reading);
-    second.readings.push(reading);
+    const counted = otherCountOf(first.text);
+    for (const joined of counted && second.kind === 'word'
+      ? [text, counted + second.text]
+      : [text]) {
+      const reading: Reading = { match: 'whole', text: joined, quality: 1 };
+      first.readings.push(reading);
+      second.readings.push(reading);
+    }
   }
 }
 

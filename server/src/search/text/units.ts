@@ -62,6 +62,8 @@ export function valueOf(number: string): number {
   return whole + Number(number.slice(dash + 1, slash)) / Number(number.slice(slash + 1));
 }
 
+export const inInches = (feet: string): string => String(valueOf(feet) * 12);
+
 const rounded = (value: number): number => Math.round(value * 1e6) / 1e6;
 
 /** Keys stand for a size in any spelling. They match only whole, and this mark sets them apart. */
