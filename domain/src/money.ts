@@ -26,7 +26,8 @@ export function subtractMoney(amount: Money, less: Money): Money {
 
 /** Negative, zero or positive, for sorting by value. */
 export function compareMoney(a: Money, b: Money): number {
-  return new Big(a).cmp(b);
+  // Rounding to a double never swaps two amounts, so only a tie needs the slow, exact check.
+  return Math.sign(Number(a) - Number(b)) || new Big(a).cmp(b);
 }
 
 export function percentToRate(percent: string): Rate {

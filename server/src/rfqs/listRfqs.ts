@@ -17,7 +17,7 @@ import type { Queryable } from '../database/types';
 import { readHeads } from './heads';
 
 type Condition = RawBuilder<boolean>;
-type Rfqs = SelectQueryBuilder<Tables, 'rfqs', { id: string }>;
+type Rfqs = SelectQueryBuilder<Tables, 'rfqs', { seq: number }>;
 type Paging = { page: number; pageSize: number };
 
 const undecided = sql`"state" in ('open', 'quoted')`;
@@ -38,11 +38,13 @@ function isUnanswered(today: Day): Condition {
 }
 
 /** Starts from the few unordered quotes, which have an index, and not from every accepted RFQ. */
-const isAwaitingOrder: Condition = sql`("closedAt" is null and "id" in (
-  select "rfqId" from "quotes" where "quotes"."state" = 'accepted' and "orderId" is null))`;
+const isAwaitingOrder: Condition = sql`"seq" in (
+  select (select "seq" from "rfqs" where "rfqs"."id" = "rfqId" and "rfqs"."state" = 'accepted')
+  from "quotes" where "quotes"."state" = 'accepted' and "orderId" is null)`;
 
+/** Paged and counted on an index alone; only the page's rows are then read. */
 function readableRfqs({ query }: Queryable, caller: Caller): Rfqs {
-  return query.selectFrom('rfqs').select('id').where(readableRows(caller, 'rfqs'));
+  return query.selectFrom('rfqs').select('seq').where(readableRows(caller, 'rfqs'));
 }
 
 async function count(rfqs: Rfqs): Promise<number> {
@@ -55,7 +57,7 @@ async function readInboxPage(
   rfqs: Rfqs,
   today: Day,
   { page, pageSize }: Paging,
-): Promise<Page<{ id: string }>> {
+): Promise<Page<{ seq: number }>> {
   const unanswered = rfqs.where(isUnanswered(today));
   const [total, unansweredCount] = await Promise.all([count(rfqs), count(unanswered)]);
   const sections = [
@@ -75,18 +77,21 @@ async function readInboxPage(
   return { items, total, page, pageSize };
 }
 
-const selectFirstItems = prepared(({ query, flavour }, args: { ids: string[] }) =>
+const selectFirstItems = prepared(({ query, flavour }, args: { seqs: number[] }) =>
   query
-    .selectFrom('rfqLines')
+    .selectFrom('rfqs')
+    .innerJoin('rfqLines', 'rfqId', 'rfqs.id')
     .leftJoin('products', 'products.id', 'productId')
-    .select(['rfqId', 'name', 'freeText'])
-    .where(flavour.isAnyOf('rfqId', args.ids))
+    .select(['rfqs.seq', 'rfqId', 'name', 'freeText'])
+    .where(flavour.isAnyOf('rfqs.seq', args.seqs))
     .where('position', '=', 0),
 );
 
-async function readSummaries(db: Queryable, ids: string[], today: Day): Promise<RfqSummary[]> {
-  const firstLines = await selectFirstItems(db, { ids });
+async function readSummaries(db: Queryable, seqs: number[], today: Day): Promise<RfqSummary[]> {
+  const firstLines = await selectFirstItems(db, { seqs });
+  firstLines.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq));
   const firstItems = new Map(firstLines.map(line => [line.rfqId, line.name ?? line.freeText]));
+  const ids = [...firstItems.keys()];
   const heads = await readHeads(db, ids, today);
   return heads
     .map(({ shown, lineCount, quoteCount, hasOfferedQuote }) => ({
@@ -114,8 +119,8 @@ export async function listRfqs(
   const page = await (caller.role === 'staff' && !awaitingOrder
     ? readInboxPage(rfqs, today, paging)
     : readPage(rfqs.orderBy('seq', 'desc'), paging));
-  const ids = page.items.map(rfq => rfq.id);
-  return { ...page, items: await readSummaries(db, ids, today) };
+  const seqs = page.items.map(rfq => rfq.seq);
+  return { ...page, items: await readSummaries(db, seqs, today) };
 }
 
 /** Staff owe a quote where none is on offer, and customers a decision where one is. */

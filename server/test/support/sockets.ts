@@ -3,9 +3,8 @@ import { type LiveChannel, liveChannels } from '@b2b/domain';
 import { Socket } from 'phoenix';
 import { onTestFinished } from 'vitest';
 import { type ClientOptions, WebSocket } from 'ws';
+import { connectBare, endpointOf } from './bareSocket';
 import type { Person } from './people';
-
-const endpointOf = (person: Person) => `${person.serverUrl().replace('http', 'ws')}/socket`;
 
 /** Joins a channel with the stock client, which hangs up when the test ends. */
 export async function listen(
@@ -21,7 +20,6 @@ export async function listen(
   onTestFinished(() => socket.disconnect());
   const channel = socket.channel(`${name}:${companyId}`);
   const listener = {
-    channel,
     events: [] as unknown[],
     joins: [] as string[],
     closeCodes: [] as number[],
@@ -42,10 +40,7 @@ export async function listen(
 
 /** A bare socket, for what the stock client would never do. */
 export async function openBare(person: Person, options?: ClientOptions) {
-  const token = btoa(person.tokens?.accessToken ?? 'none').replaceAll('=', '');
-  const protocols = ['phoenix', `base64url.bearer.phx.${token}`];
-  const socket = new WebSocket(`${endpointOf(person)}/websocket?vsn=2.0.0`, protocols, options);
-  await once(socket, 'open');
+  const socket = await connectBare(person, options);
   onTestFinished(() => socket.terminate());
   return { socket, closed: once(socket, 'close').then(([code]) => code as number) };
 }
