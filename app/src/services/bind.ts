@@ -71,3 +71,28 @@ export function pagedQuery<E extends Endpoint>(
     }),
   }) as unknown as PagedQuery<E>;
 }
+
+/** For a list that is always shown whole: the hook gives all its pages as one. */
+export function wholeQuery<E extends Endpoint>(
+  build: Builder,
+  endpoint: E,
+  options?: Pick<Query<E>, QueryOption>,
+): Query<E> {
+  return build.query<Page<unknown>, Call | undefined>({
+    ...(options as object),
+    queryFn: async (call, _context, _extra, send) => {
+      const items: unknown[] = [];
+      for (let page = 1; ; page++) {
+        const paging = { ...(call?.query as object), page, pageSize: limits.pageSize };
+        const pageCall = { ...call, query: paging };
+        const { data, error } = await send({ endpoint, call: pageCall, isLaterPage: page > 1 });
+        if (error) return { error };
+        const reply = data as Page<unknown>;
+        items.push(...reply.items);
+        if (items.length >= reply.total || reply.items.length === 0) {
+          return { data: { ...reply, items, page: 1 } };
+        }
+      }
+    },
+  }) as unknown as Query<E>;
+}

@@ -6,4 +6,6 @@ export { common } from './common';
 export { errors } from './errors';
 export { kit } from './kit';
 export { problems } from './problems';
+export { quotes } from './quotes';
+export { rfqs } from './rfqs';
 export { shell } from './shell';

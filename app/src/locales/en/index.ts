@@ -6,4 +6,6 @@ export { catalogueAdmin } from './catalogueAdmin';
 export { common } from './common';
 export { errors } from './errors';
 export { kit } from './kit';
+export { quotes } from './quotes';
+export { rfqs } from './rfqs';
 export { shell } from './shell';
