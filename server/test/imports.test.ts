@@ -138,6 +138,7 @@ describe('a file as a spreadsheet saves it', () => {
       iconv.encode(windows.replaceAll(';', '\t'), 'utf-16'),
       { encoding: 'utf-16' },
     ],
+    ['look-alike letters and spaces', windows.normalize('NFD').replaceAll(' ', '\u00a0')],
     ['old Mac line ends', windows.replaceAll('\n', '')],
     ['a repeated header', windows.replace('V-2', 'sku;name;listPrice;stockQty\nV-2')],
     [

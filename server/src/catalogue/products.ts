@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   type BodyOf,
   type Endpoints,
@@ -7,7 +8,7 @@ import {
   stockQtyOf,
 } from '@b2b/domain';
 import type { Insertable } from 'kysely';
-import { v7 as timeOrderedId } from 'uuid';
+import { parse as bytesOf, v7 as timeOrderedId } from 'uuid';
 import { type Caller, readSupplier } from '../accounts/caller';
 import { onClash } from '../database/errors';
 import { hasChanges } from '../database/queries';
@@ -55,7 +56,8 @@ export function newProductRow(
   standardVatRate: Rate,
 ): Insertable<Tables['products']> {
   return {
-    id: timeOrderedId(),
+    // Node draws randomUUID's bytes in bulk, which counts in an import.
+    id: timeOrderedId({ random: bytesOf(randomUUID()) }),
     sku: product.sku,
     skuKey: skuKeyOf(product.sku),
     name: product.name,

@@ -13,6 +13,7 @@ import {
   differences,
   givenFields,
   type ImportedFields,
+  insertProducts,
   type ProductChange,
   readStored,
   saveChanges,
@@ -53,7 +54,7 @@ function toNewProduct(
   problems: ProblemList,
 ): NewProduct | undefined {
   if (TOTALS_LABEL.test(sku)) problems.add({ kind: 'totals_row', row, column: 'sku', value: sku });
-  else if (name && listPrice) return { ...fields, sku, name, listPrice };
+  else if (name && listPrice) return Object.assign(fields, { sku, name, listPrice });
   else problems.add({ kind: 'needed_when_new', row, column: name ? 'listPrice' : 'name' });
 }
 
@@ -66,7 +67,7 @@ async function apply(tx: Transaction, { categories, created, changed }: Changes)
   const createdIds: string[] = [];
   for await (const batch of batchesOf(created)) {
     const rows = batch.map(product => newProductRow(product, vatRate));
-    await insertRows(tx, 'products', rows);
+    await insertProducts(tx, rows);
     createdIds.push(...rows.map(row => row.id));
   }
 

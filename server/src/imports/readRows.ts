@@ -1,12 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import {
-  check,
-  type ColumnReader,
-  type ImportColumn,
-  type ImportReport,
-  limits,
-} from '@b2b/domain';
-import type { ColumnRule } from './columns';
+import { type ImportReport, limits } from '@b2b/domain';
+import type { MappedColumn } from './MappedColumn';
 import { type Finding, type ProblemList, shortened } from './ProblemList';
 import { type CsvRecord, recordBatches } from './records';
 
@@ -22,13 +16,6 @@ export interface Table {
   /** Without the empty cells at the header's end. */
   width: number;
   columns: MappedColumn[];
-}
-
-export interface MappedColumn {
-  column: ImportColumn;
-  position: number;
-  rule: ColumnRule;
-  reader: ColumnReader | undefined;
 }
 
 export type Row<Values> = Values & { row: number };
@@ -67,21 +54,6 @@ function shapeProblem({ cells, hasBrokenQuotes }: CsvRecord, table: Table): Find
   return extra === undefined ? undefined : { kind: 'extra_cells', value: extra };
 }
 
-function readCell(cell: string, { rule, reader }: MappedColumn): Finding | { parsed: unknown } {
-  const damage = rule.damageOf?.(cell);
-  if (damage) return { kind: damage };
-  const reading = reader?.read(cell);
-  if (rule.spelling && reading?.ok === false) {
-    if (reading.kind !== 'ambiguous') return { kind: rule.spelling.unreadable };
-    const [first, second] = reading.readings;
-    return { kind: rule.spelling.ambiguous, first, second };
-  }
-  const checked = check(rule.schema, reading?.ok ? reading.value : cell);
-  if (checked.ok) return { parsed: checked.value };
-  const [{ kind, limit }] = checked.problems;
-  return { kind, limit };
-}
-
 /** Adds the row's problems to the list, and gives nothing if it has any. */
 function readRow(record: CsvRecord, table: Table, problems: ProblemList): object | undefined {
   const { row, cells } = record;
@@ -93,7 +65,7 @@ function readRow(record: CsvRecord, table: Table, problems: ProblemList): object
     const { column, position } = mapped;
     const value = cells[position];
     if (value) {
-      const outcome = readCell(value, mapped);
+      const outcome = mapped.read(value);
       if ('parsed' in outcome) values[column] = outcome.parsed;
       else problems.add({ ...outcome, row, column, value });
     } else if (column === 'sku') problems.add({ kind: 'required', row, column });
@@ -111,7 +83,7 @@ function previewOf({ row, cells }: CsvRecord, table: Table): ImportReport['rows'
   return { row, cells: shown, values: Object.fromEntries(values) };
 }
 
-/** The table's good rows, and a preview. Once there are problems, it gives only the preview. */
+/** The table's good rows, and a preview. If its header had problems, only the preview. */
 export async function readRows<Values>(
   table: Table,
   problems: ProblemList,

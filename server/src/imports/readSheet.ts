@@ -3,6 +3,7 @@ import iconv from 'iconv-lite';
 import { invalidField } from '../http/refusal';
 import type { ColumnRule } from './columns';
 import { distinctHeaders, findHeader, headerKey, mapColumns } from './headers';
+import { MappedColumn } from './MappedColumn';
 import type { ProblemList } from './ProblemList';
 import { readRows, type Row, UNDECODED } from './readRows';
 
@@ -59,8 +60,7 @@ export async function readSheet<Values>(
   const headers = distinctHeaders(header.cells);
   const mapped = rules.flatMap(([column, rule]) => {
     const position = positions.get(column);
-    if (position === undefined) return [];
-    return { column, position, rule, reader: rule.spelling?.newReader() };
+    return position === undefined ? [] : new MappedColumn(column, position, rule);
   });
   const table = { text, delimiter, header, width: headers.length, columns: mapped };
   const { rows, preview } = await readRows<Values>(table, problems);

@@ -10,9 +10,12 @@ export interface CsvRecord {
   hasBrokenQuotes: boolean;
 }
 
-/** Exports write ="0042" to keep a spreadsheet from dropping the zeros. */
+/** Non-breaking spaces and accents that are stored apart from their letter, as a Mac does. */
+const LOOKALIKES = /[\u00a0\u0300-\u036f]/;
+
 function tidy(cell: string): string {
-  const text = cell.trim();
+  const text = (LOOKALIKES.test(cell) ? cell.normalize().replaceAll('\u00a0', ' ') : cell).trim();
+  // Exports write ="0042" to keep a spreadsheet from dropping the zeros.
   return text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1) : text;
 }
 
