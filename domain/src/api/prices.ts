@@ -20,7 +20,7 @@ export type PriceEntry = z.infer<typeof priceEntrySchema>;
 
 export const priceEndpoints = {
   listPrices: {
-    summary: "A customer's contract prices, by SKU; `q` is part of a SKU or name",
+    summary: "A customer's contract prices, in catalogue order; `q` is part of a SKU or name",
     method: 'GET',
     path: '/companies/:id/prices',
     access: staff,

@@ -10,10 +10,12 @@ import {
   termStatus,
 } from '@b2b/domain';
 import { readCustomer } from '../accounts/companies';
-import { containsText, readPage } from '../database/queries';
+import { containsText, idsOf, readPage } from '../database/queries';
 import type { Queryable, Transaction } from '../database/types';
 import { found, invalidField } from '../http/refusal';
 import { readTerms } from './ownPrices';
+
+type ProductTerm = ContractTerm & { productId: string };
 
 export async function priceListIdOf(
   { query }: Queryable,
@@ -49,7 +51,7 @@ export async function lockPriceList(tx: Transaction, companyId: string): Promise
 export async function saveTerms(
   tx: Transaction,
   priceListId: string,
-  terms: readonly (ContractTerm & { productId: string })[],
+  terms: readonly ProductTerm[],
 ): Promise<void> {
   await tx.query
     .insertInto('priceEntries')
@@ -63,20 +65,24 @@ export async function saveTerms(
     .execute();
 }
 
-async function withStatus(
+/** Adds each term's product, and how the term stands today. */
+async function toEntries(
   db: Queryable,
   priceListId: string,
-  entries: readonly Omit<PriceEntry, 'status'>[],
+  terms: readonly ProductTerm[],
   today: Day,
 ): Promise<PriceEntry[]> {
-  const termsOf = await readTerms(
-    db,
-    priceListId,
-    entries.map(entry => entry.productId),
-  );
-  return entries.map(entry => ({
-    ...entry,
-    status: termStatus(entry, termsOf.get(entry.productId) ?? [], today),
+  const productIds = idsOf(terms, 'productId');
+  const termsOf = await readTerms(db, priceListId, productIds);
+  const products = await db.query
+    .selectFrom('products')
+    .select(['id as productId', 'sku', 'name', 'listPrice'])
+    .where(db.flavour.isAnyOf('id', productIds))
+    .execute();
+  return terms.map(term => ({
+    ...found(products.find(({ productId }) => productId === term.productId)),
+    ...term,
+    status: termStatus(term, termsOf.get(term.productId) ?? [], today),
   }));
 }
 
@@ -88,20 +94,22 @@ export async function listPrices(
 ): Promise<Page<PriceEntry>> {
   const priceListId = await priceListIdOf(db, companyId);
   if (!priceListId) return { items: [], total: 0, ...paging };
+  // Product ids rise with time, so the key alone pages the list in catalogue order.
   const page = await readPage(
     db.query
       .selectFrom('priceEntries')
-      .innerJoin('products', 'products.id', 'productId')
-      .select(['productId', 'sku', 'name', 'listPrice', 'price', 'validFrom', 'validTo'])
+      .select(['productId', 'price', 'validFrom', 'validTo'])
       .where('priceListId', '=', priceListId)
       .$if(q !== '', all =>
-        all.where(({ or }) => or([containsText('sku', q), containsText('name', q)])),
+        all
+          .innerJoin('products', 'products.id', 'productId')
+          .where(({ or }) => or([containsText('sku', q), containsText('name', q)])),
       )
-      .orderBy('skuKey')
+      .orderBy('productId')
       .orderBy('validFrom', 'desc'),
     paging,
   );
-  return { ...page, items: await withStatus(db, priceListId, page.items, today) };
+  return { ...page, items: await toEntries(db, priceListId, page.items, today) };
 }
 
 export async function savePrice(
@@ -113,13 +121,13 @@ export async function savePrice(
   const priceListId = await lockPriceList(tx, companyId);
   const product = await tx.query
     .selectFrom('products')
-    .select(['sku', 'name', 'listPrice'])
+    .select('id')
     .where('id', '=', fields.productId)
     .executeTakeFirst();
   if (!product) throw invalidField('productId', { kind: 'unknown' });
   const term = { ...fields, validTo };
   await saveTerms(tx, priceListId, [term]);
-  return (await withStatus(tx, priceListId, [{ ...product, ...term }], today))[0];
+  return (await toEntries(tx, priceListId, [term], today))[0];
 }
 
 export async function deletePrice(
