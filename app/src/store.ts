@@ -11,9 +11,11 @@ import { type Persistor, persistStore } from 'redux-persist';
 import { cartSlice } from './features/cart';
 import { connectionSlice } from './features/connection';
 import { offlineCopiesSlice } from './features/offlineCopies';
+import { pastedListSlice } from './features/pastedList';
 import { perSession, persisted } from './features/persistence';
 import { preferencesSlice } from './features/preferences';
 import { rfqDraftSlice } from './features/rfqDraft';
+import { searchSlice } from './features/search';
 import { changesSession, sessionSlice } from './features/session';
 import { tokensSlice } from './features/tokens';
 import { api } from './services/api';
@@ -27,8 +29,10 @@ const slices = {
   cart: persisted(cartSlice, ['edits', 'dropped', 'details', 'unanswered']),
   connection: connectionSlice.reducer,
   offlineCopies: persisted(offlineCopiesSlice, ['copies']),
+  pastedList: pastedListSlice.reducer,
   preferences: persisted(preferencesSlice, ['theme', 'language'], { outlivesSession: true }),
   rfqDraft: persisted(rfqDraftSlice, ['lines', 'neededBy', 'note', 'idempotencyKey']),
+  search: persisted(searchSlice, ['recent']),
   session: persisted(sessionSlice, ['id', 'member']),
   tokens: persisted(tokensSlice, ['sessionId', 'accessToken', 'refreshToken']),
 };

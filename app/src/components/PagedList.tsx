@@ -9,7 +9,7 @@ interface Pages<Item> {
   pages: { items: Item[] }[];
 }
 
-interface PagedResult<Item> extends QueryResult<Pages<Item>> {
+export interface PagedResult<Item> extends QueryResult<Pages<Item>> {
   data?: Pages<Item>;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
@@ -20,6 +20,8 @@ interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'rende
   /** The result of a `pagedQuery` hook. */
   query: PagedResult<Item>;
   renderItem: (item: Item, index: number) => ReactElement;
+  /** For rows that have no `id`. It must be the same function at every render. */
+  idOf?: (item: Item) => string;
   empty: ReactElement;
   skeleton?: ReactElement;
   /** Shows the rows of the last request until the next has answered, as a search box wants. */
@@ -29,16 +31,19 @@ interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'rende
   ref?: Ref<FlatList<Item>>;
 }
 
+const ownId = (item: object): string => (item as { id: string }).id;
+
 /** A row that was added between two requests pushes another onto both pages. */
-function distinctItems<Item extends { id: string }>(data: Pages<Item> | undefined): Item[] {
+function distinctItems<Item>(data: Pages<Item> | undefined, idOf: (item: Item) => string): Item[] {
   const items = data?.pages.flatMap(page => page.items) ?? [];
-  return [...new Map(items.map(item => [item.id, item])).values()];
+  return [...new Map(items.map(item => [idOf(item), item])).values()];
 }
 
 /** An endless list with pull to refresh, and its loading, empty, failed and offline states. */
-export function PagedList<Item extends { id: string }>({
+export function PagedList<Item extends object>({
   query,
   renderItem,
+  idOf = ownId,
   empty,
   skeleton = <SkeletonList className="p-0" />,
   keepsRows,
@@ -49,7 +54,7 @@ export function PagedList<Item extends { id: string }>({
   const [pulled, setPulled] = useState(false);
   const failure = query.isFetching ? undefined : query.error;
   const data = keepsRows && !failure ? query.data : query.currentData;
-  const items = useMemo(() => distinctItems(data), [data]);
+  const items = useMemo(() => distinctItems(data, idOf), [data, idOf]);
   const missing = failure ? <LoadFailure error={failure} onRetry={query.refetch} /> : skeleton;
 
   async function refresh(): Promise<void> {
@@ -63,7 +68,7 @@ export function PagedList<Item extends { id: string }>({
       {data && <StaleNotice error={failure} onRetry={query.refetch} />}
       <FlatList
         data={items}
-        keyExtractor={item => item.id}
+        keyExtractor={idOf}
         renderItem={({ item, index }) => renderItem(item, index)}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-2.5 p-4"

@@ -36,13 +36,13 @@ function OpenPicker({
 }: ProductPickerProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
-  const { query, results, behind } = useProductSearch(text, firstRows);
+  const { query, results, failure, slow } = useProductSearch(text, firstRows);
   const rows = results?.rows ?? [];
   const keys = useSearchKeys({ text, onChangeText: setText, rows, onChoose: onPick });
   const typed = text.trim();
 
   function content(): ReactElement {
-    if (behind && query.isError) return <LoadFailure error={query.error} onRetry={query.refetch} />;
+    if (failure) return <LoadFailure error={failure} onRetry={query.refetch} />;
     if (!results) return <SkeletonList withImage rows={4} className="p-0" />;
     if (rows.length === 0) return <EmptyState icon="magnify-close" title={t('search.noMatch')} />;
     const unseen = results.reply.total - results.firstSimilar;
@@ -74,6 +74,7 @@ function OpenPicker({
       header={
         <SearchBox
           autoFocus
+          busy={slow}
           placeholder={t('search.placeholder')}
           maxLength={limits.queryLength}
           {...keys.boxProps}

@@ -1,5 +1,6 @@
 import type { Endpoints, FoundItem, RequestOf, SearchReply } from '@b2b/domain';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import type { PagedResult } from '../components/PagedList';
 import { useSearchProductsInfiniteQuery } from '../services/productApi';
 import { usePaced } from './usePaced';
 
@@ -7,6 +8,7 @@ export type SearchParams = NonNullable<RequestOf<Endpoints['searchProducts']>['q
 
 /** Shorter than the gap between a person's keystrokes, and longer than a scanner's. */
 const PACE_MS = 40;
+const SLOW_MS = 300;
 const SHORTEST_QUERY = 2;
 
 /** The last reply that arrived for what was then being asked. */
@@ -22,12 +24,14 @@ export interface SearchResults {
 }
 
 export interface ProductSearch {
-  query: ReturnType<typeof useSearchQuery>;
+  query: PagedResult<FoundItem>;
   params: SearchParams;
   /** Stays while the next reply is on its way. */
   results: SearchResults | undefined;
-  /** Whether `results` answer an earlier request. */
-  behind: boolean;
+  /** Why the latest request has no reply. */
+  failure: unknown;
+  /** Whether the reply has taken long enough for a spinner, which would otherwise flicker. */
+  slow: boolean;
 }
 
 /** What the server is asked for a typed text; nothing while it is too short to search by. */
@@ -36,9 +40,17 @@ export function queryOf(text: string): string | undefined {
   return trimmed.length < SHORTEST_QUERY ? undefined : trimmed;
 }
 
-// The hook's own result type is too deep to spell out.
-function useSearchQuery(params: SearchParams) {
-  return useSearchProductsInfiniteQuery({ query: params }, { refetchOnMountOrArgChange: true });
+function useLasting(waiting: boolean): boolean {
+  const [lasting, setLasting] = useState(false);
+  useEffect(() => {
+    if (!waiting) return;
+    const timer = setTimeout(() => setLasting(true), SLOW_MS);
+    return () => {
+      clearTimeout(timer);
+      setLasting(false);
+    };
+  }, [waiting]);
+  return waiting && lasting;
 }
 
 function resultsOf(params: SearchParams, pages: SearchReply[]): SearchResults {
@@ -60,10 +72,20 @@ function resultsOf(params: SearchParams, pages: SearchReply[]): SearchResults {
 export function useProductSearch(text: string, narrowing?: SearchParams): ProductSearch {
   const q = usePaced(queryOf(text), PACE_MS);
   const params = useMemo(() => ({ ...narrowing, q }), [narrowing, q]);
-  const query = useSearchQuery(params);
+  const query = useSearchProductsInfiniteQuery(
+    { query: params },
+    { refetchOnMountOrArgChange: true },
+  );
   const pages = query.currentData?.pages;
   const current = useMemo(() => pages && resultsOf(params, pages), [params, pages]);
   const [last, setLast] = useState(current);
   if (current && current !== last) setLast(current);
-  return { query, params, results: current ?? last, behind: !current };
+  const failure = current || query.isFetching ? undefined : query.error;
+  return {
+    query,
+    params,
+    results: current ?? last,
+    failure,
+    slow: useLasting(!current && !failure),
+  };
 }

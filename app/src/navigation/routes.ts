@@ -4,11 +4,22 @@ import type { NavigatorScreenParams, PathConfig, PathConfigMap } from '@react-na
 
 export type CatalogueParams = {
   Catalogue: undefined;
+  FindList: undefined;
   Product: { id: string };
+  NewProduct: undefined;
+  EditProduct: { id: string };
+  Categories: undefined;
 };
 const cataloguePaths: PathConfig<CatalogueParams> = {
   initialRouteName: 'Catalogue',
-  screens: { Catalogue: 'catalogue', Product: 'catalogue/:id' },
+  screens: {
+    Catalogue: 'catalogue',
+    FindList: 'catalogue/list',
+    Product: 'catalogue/:id',
+    NewProduct: 'catalogue/new',
+    EditProduct: 'catalogue/:id/edit',
+    Categories: 'catalogue/categories',
+  },
 };
 
 export type CartParams = {
@@ -32,20 +43,32 @@ export type RfqParams = {
   Rfqs: undefined;
   NewRfq: undefined;
   Rfq: { id: string };
+  /** It may start from an earlier quote, as an alternative to it or as its revision. */
+  NewQuote: { id: string; alternativeTo?: string; revises?: string };
 };
 const rfqPaths: PathConfig<RfqParams> = {
   initialRouteName: 'Rfqs',
-  screens: { Rfqs: 'rfqs', NewRfq: 'rfqs/new', Rfq: 'rfqs/:id' },
+  screens: { Rfqs: 'rfqs', NewRfq: 'rfqs/new', Rfq: 'rfqs/:id', NewQuote: 'rfqs/:id/quote' },
 };
 
 export type AccountParams = {
   Account: undefined;
   Team: undefined;
+  Addresses: undefined;
   Customers: undefined;
+  Customer: { id: string };
+  PriceList: { id: string };
 };
 const accountPaths: PathConfig<AccountParams> = {
   initialRouteName: 'Account',
-  screens: { Account: 'account', Team: 'account/team', Customers: 'account/customers' },
+  screens: {
+    Account: 'account',
+    Team: 'account/team',
+    Addresses: 'account/addresses',
+    Customers: 'account/customers',
+    Customer: 'account/customers/:id',
+    PriceList: 'account/customers/:id/prices',
+  },
 };
 
 export type TabParams = {

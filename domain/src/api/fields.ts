@@ -72,7 +72,7 @@ export const flagParam = z
 /** A query parameter that may be given several times. */
 export function repeatableParam<Item extends z.ZodType>(
   item: Item,
-): z.ZodType<z.output<Item>[], z.input<Item> | z.input<Item>[] | undefined> {
+): z.ZodDefault<z.ZodType<z.output<Item>[], z.input<Item> | z.input<Item>[] | undefined>> {
   return z
     .preprocess(
       (value: z.input<Item> | z.input<Item>[] | undefined) => [value ?? []].flat(),

@@ -1,0 +1,84 @@
+import type { FoundItem } from '@b2b/domain';
+import { type ReactElement, type RefObject, useLayoutEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type FlatList, Platform, View } from 'react-native';
+import { Notice } from '../../../../components/Notice';
+import { PagedList } from '../../../../components/PagedList';
+import { SimilarHeading } from '../../../../components/products/SimilarHeading';
+import { SkeletonList } from '../../../../components/SkeletonList';
+import type { ProductSearch } from '../../../../hooks/useProductSearch';
+import { useSelection } from '../../../../navigation/pane';
+import { hasCode } from '../../../../services/apiError';
+import { NoMatch } from './NoMatch';
+import { ResultRow } from './ResultRow';
+
+/** A browser takes any scrolling for a drag, and would blur the search box. */
+const keyboardDismissMode = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+interface ResultListProps {
+  ref: RefObject<FlatList<FoundItem> | null>;
+  search: ProductSearch;
+  /** The row that the arrow keys are on. */
+  activeId: string | undefined;
+  header: ReactElement | null;
+  onOpen: (item: FoundItem) => void;
+  onAdd: () => void;
+}
+
+export function ResultList({
+  ref,
+  search: { query, results, failure },
+  activeId,
+  header,
+  ...handlers
+}: ResultListProps): ReactElement {
+  const { t } = useTranslation();
+  const openId = useSelection().id;
+  const [width, setWidth] = useState(Infinity);
+  const keptOffline = results !== undefined && hasCode(failure, 'offline');
+  const data = useMemo(() => results && { pages: [{ items: results.rows }] }, [results]);
+  const onlySimilar = results?.firstSimilar === 0 && results.rows.length > 0;
+
+  const shownParams = results?.params;
+  useLayoutEffect(() => {
+    ref.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [ref, shownParams]);
+
+  return (
+    <View className="flex-1" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      {keptOffline && (
+        <Notice tone="warning" className="mx-4 mb-2">
+          {t('search.offline')}
+        </Notice>
+      )}
+      <PagedList
+        ref={ref}
+        query={{ ...query, currentData: failure && !keptOffline ? undefined : data }}
+        skeleton={<SkeletonList withImage className="p-0" />}
+        empty={results ? <NoMatch results={results} /> : <View />}
+        ListHeaderComponent={onlySimilar ? <NoMatch results={results} /> : header}
+        contentContainerClassName="grow gap-2.5 px-4 pb-24"
+        keyboardDismissMode={keyboardDismissMode}
+        // By place and not by product, so that a new reply refills the cards instead of rebuilding them.
+        keyExtractor={(_, index) => String(index)}
+        initialNumToRender={7}
+        windowSize={5}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          ref.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+        }
+        renderItem={(item, index) => (
+          <>
+            {index === results?.firstSimilar && <SimilarHeading />}
+            <ResultRow
+              item={item}
+              words={results?.words ?? ''}
+              selected={item.id === (activeId ?? openId)}
+              listWidth={width}
+              {...handlers}
+            />
+          </>
+        )}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { productSorts } from '@b2b/domain';
+import { memo, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../../components/Button';
+import { CheckRow } from '../../../../components/CheckRow';
+import { ResultCount } from '../../../../components/products/ResultCount';
+import { Sheet } from '../../../../components/Sheet';
+import { sortChosen } from '../../../../features/search';
+import type { SearchResults } from '../../../../hooks/useProductSearch';
+import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+
+const SortButton = memo(function SortButton(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const sort = useAppSelector(state => state.search.sort);
+  const [open, setOpen] = useState(false);
+  const label = t(`search.sorts.${sort}`);
+  return (
+    <>
+      <Button
+        variant="quiet"
+        compact
+        icon="swap-vertical"
+        label={label}
+        aria-label={t('search.sortedBy', { sort: label })}
+        onPress={() => setOpen(true)}
+        className="max-w-[50%] gap-1"
+      />
+      <Sheet visible={open} title={t('search.sortBy')} onClose={() => setOpen(false)}>
+        <View role="radiogroup" aria-label={t('search.sortBy')}>
+          {productSorts.map(option => (
+            <CheckRow
+              key={option}
+              role="radio"
+              label={t(`search.sorts.${option}`)}
+              checked={option === sort}
+              onChange={() => {
+                dispatch(sortChosen(option));
+                setOpen(false);
+              }}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+});
+
+/** The count with any correction, and the sort. It keeps its height, so that the list never jumps. */
+export const ResultsBar = memo(function ResultsBar({
+  results,
+}: {
+  results: SearchResults;
+}): ReactElement {
+  return (
+    <View className="min-h-11 flex-row items-center gap-2 pl-4 pr-2">
+      <View className="flex-1">
+        <ResultCount results={results} />
+      </View>
+      {results.reply.total > 0 && <SortButton />}
+    </View>
+  );
+});
