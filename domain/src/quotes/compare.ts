@@ -59,16 +59,18 @@ function markLikeForLike(contenders: readonly Compared[], lineCount: number): nu
   if (contenders.length < 2 || contenders.every(quote => quote.complete)) return null;
   const timesPriced = new Array<number>(lineCount).fill(0);
   for (const { lines } of contenders) for (const line of lines) timesPriced[line.rfqLineIndex]++;
-  const shared = contenders.map(({ lines }) =>
-    lines.filter(line => timesPriced[line.rfqLineIndex] === contenders.length),
-  );
-  if (shared[0].length === 0) return 0;
-  const totals = shared.map(sumOfLines);
+  const sharedCount = timesPriced.filter(times => times === contenders.length).length;
+  if (sharedCount === 0) return 0;
+  // The lines to leave out are usually the few.
+  const totals = contenders.map(({ total, lines }) => {
+    const unshared = lines.filter(line => timesPriced[line.rfqLineIndex] < contenders.length);
+    return subtractMoney(total, sumOfLines(unshared));
+  });
   const lowestTotal = lowestOf(totals);
   contenders.forEach((quote, index) => {
     quote.likeForLike = { total: totals[index], lowest: totals[index] === lowestTotal };
   });
-  return shared[0].length;
+  return sharedCount;
 }
 
 function markRevisions(quotes: readonly Compared[]): void {

@@ -12,6 +12,10 @@ export function sumOfLines(lines: readonly { lineTotal: Money }[]): Money {
   return sumMoney(lines.map(line => line.lineTotal));
 }
 
+function sumOfKnown(amounts: readonly (Money | null)[]): Money {
+  return sumMoney(amounts.filter(amount => amount !== null));
+}
+
 /** Adding up each rate's lines first gives the same VAT for one multiplication a rate. */
 function sumsByRate(
   asked: readonly AskedLine[],
@@ -34,14 +38,19 @@ export function offerPricer(
   asked: readonly AskedLine[],
 ): (offered: readonly OfferedLine[]) => PricedOffer {
   const ownTotals = asked.map(({ qty, ownPrice }) => ownPrice && lineTotalOf(qty, ownPrice));
+  const allAtOwnPrices = sumOfKnown(ownTotals);
   return offered => {
     const lines = offered.map(({ rfqLineIndex, unitPrice, vatRate = null }) => {
       const lineTotal = lineTotalOf(asked[rfqLineIndex].qty, unitPrice);
       return { rfqLineIndex, unitPrice, vatRate, lineTotal, best: false };
     });
     const { subtotal, vat, total } = totalsOf(sumsByRate(asked, lines));
-    const atOwnPrices = lines.map(line => ownTotals[line.rfqLineIndex]).filter(own => own !== null);
+    const complete = lines.length === asked.length;
     const withoutOwnPrice = lines.filter(line => ownTotals[line.rfqLineIndex] === null);
+    const savingLines = lines.length - withoutOwnPrice.length;
+    const atOwnPrices = complete
+      ? allAtOwnPrices
+      : sumOfKnown(lines.map(line => ownTotals[line.rfqLineIndex]));
     const comparable = subtractMoney(subtotal, sumOfLines(withoutOwnPrice));
     return {
       lines,
@@ -49,9 +58,9 @@ export function offerPricer(
       vat,
       totalWithVat: total,
       linesCovered: lines.length,
-      complete: lines.length === asked.length,
-      saving: atOwnPrices.length > 0 ? subtractMoney(sumMoney(atOwnPrices), comparable) : null,
-      savingLines: atOwnPrices.length,
+      complete,
+      saving: savingLines > 0 ? subtractMoney(atOwnPrices, comparable) : null,
+      savingLines,
     };
   };
 }

@@ -11,7 +11,8 @@ const selectLines = prepared(({ query }, args: { rfqId: string; companyId: strin
   query
     .selectFrom('rfqLines')
     .leftJoin('products', 'products.id', 'rfqLines.productId')
-    .crossJoin('installation')
+    // By its key: PostgreSQL never analyses a one-row table, and would plan for hundreds of rows.
+    .innerJoin('installation', join => join.on('installation.id', '=', 1))
     .select(['rfqLines.productId', 'freeText', 'rfqLines.qty'])
     .select(['sku', 'name', 'unit', 'packSize', 'archived', 'coverImageId', 'listPrice'])
     .select(['products.vatRate', 'installation.vatRate as standardVatRate'])
