@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const limits = {
   queryLength: 300,
@@ -22,7 +22,8 @@ export const limits = {
   imagesPerProduct: 12,
   jsonBytes: MEGABYTE,
   csvBytes: 50 * MEGABYTE,
-  csvRows: 1_000_000,
+  /** As many as a spreadsheet holds. */
+  csvRows: 1_048_576,
   imageBytes: 10 * MEGABYTE,
   imagePixels: 50_000_000,
 } as const;

@@ -1,4 +1,4 @@
-import type { ImportReport } from '@b2b/domain';
+import { type ImportReport, limits } from '@b2b/domain';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -118,6 +118,17 @@ describe('importing products', () => {
     expect(repeated.problems).toMatchObject([{ row: 4002, otherRow: 2 }]);
   });
 
+  it.each([0, 1, 2, 3])('counts rows alike wherever a long file is cut (%i)', async shift => {
+    const file = `sku,name,price${' '.repeat(shift)}\r\n${',,\r\n'.repeat(70_000)}Z,Last,x`;
+    expect(placesOf(await preview(file))).toEqual([[70_002, 'listPrice', 'number']]);
+  });
+
+  it('finds what it imported at once', async () => {
+    await load('sku,name,price,category\nS-1,Zephyr clamp,1,Rigging');
+    const { items } = await acme.buyer.call('searchProducts', { query: { q: 'zephyr' } });
+    expect(items).toMatchObject([{ sku: 'S-1' }]);
+  });
+
   it('creates a product once when the same file arrives twice at once', async () => {
     const file = 'sku,name,price,category\nTWICE,Twice,1,Racing';
     const reports = await Promise.all([load(file), load(file)]);
@@ -198,6 +209,11 @@ describe('a file with problems', () => {
   it('stops at a quotation mark that swallows the rest of a long file', async () => {
     const report = await preview(`sku,name,price\nQ,"Open,1\n${'R,Row,1\n'.repeat(50_000)}`);
     expect(placesOf(report)).toEqual([[2, null, 'broken_quotes']]);
+  });
+
+  it('takes no more rows than a spreadsheet holds, blank ones included', async () => {
+    const report = await preview(`sku,name,price\r\nA,Row,1${'\r\n'.repeat(limits.csvRows + 1)}`);
+    expect(report.problems).toMatchObject([{ kind: 'too_many_rows', limit: limits.csvRows }]);
   });
 
   it('lists the first hundred problems and counts all', async () => {

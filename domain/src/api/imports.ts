@@ -34,7 +34,8 @@ export const fileProblemMessages = {
   header_unknown: 'The file has no such header',
   nothing_to_import: 'No column beside the SKU was recognised. Choose the columns to import',
   number: 'Must be a number',
-  ambiguous_number: 'Could be {{first}} or {{second}}. Write it as 1234 or 1.2340',
+  ambiguous_number:
+    'Could be {{first}} or {{second}}. Leave out the thousands mark, or add a decimal 0',
   ambiguous_date: 'Could be {{first}} or {{second}}. Write it as YYYY-MM-DD',
   vat_fraction: 'Looks like a fraction. Write 19 for 19%, or add the % sign if it is meant',
   sku_mangled: 'A spreadsheet has shortened this SKU. Format the column as text and enter it again',

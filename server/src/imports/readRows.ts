@@ -30,26 +30,27 @@ async function* dataBatches({ text, delimiter, header }: Table): AsyncGenerator<
   }
 }
 
-/** Shows each reader its whole column, and counts the rows. */
-async function survey(table: Table): Promise<number> {
-  let rowCount = 0;
+/** Shows each reader its whole column, and reports a table that is empty or too long. */
+async function survey(table: Table, problems: ProblemList): Promise<void> {
+  let last: CsvRecord | undefined;
   for await (const batch of dataBatches(table)) {
     for (const { position, reader } of table.columns) {
       if (reader) for (const { cells } of batch) reader.observe(cells[position] ?? '');
     }
-    rowCount += batch.length;
-    if (rowCount > limits.csvRows) break;
+    last = batch.at(-1) ?? last;
   }
-  return rowCount;
+  if (!last) problems.add({ kind: 'no_rows' });
+  else if (last.fault === 'too_many_rows')
+    problems.add({ kind: last.fault, limit: limits.csvRows });
 }
 
-function shapeProblem({ cells, hasBrokenQuotes }: CsvRecord, table: Table): Finding | undefined {
+function shapeProblem({ cells, fault }: CsvRecord, table: Table): Finding | undefined {
   const undecoded = cells.findIndex(cell => UNDECODED.test(cell));
   if (undecoded >= 0) {
     const column = table.columns.find(({ position }) => position === undecoded)?.column;
     return { kind: 'encoding', column, value: cells[undecoded] };
   }
-  if (hasBrokenQuotes) return { kind: 'broken_quotes' };
+  if (fault) return { kind: fault };
   const extra = cells.slice(table.header.cells.length).find(Boolean);
   return extra === undefined ? undefined : { kind: 'extra_cells', value: extra };
 }
@@ -83,14 +84,12 @@ function previewOf({ row, cells }: CsvRecord, table: Table): ImportReport['rows'
   return { row, cells: shown, values: Object.fromEntries(values) };
 }
 
-/** The table's good rows, and a preview. If its header had problems, only the preview. */
+/** The table's good rows, and a preview. After a problem with the whole, only the preview. */
 export async function readRows<Values>(
   table: Table,
   problems: ProblemList,
 ): Promise<{ rows: Row<Values>[]; preview: ImportReport['rows'] }> {
-  const rowCount = await survey(table);
-  if (rowCount === 0) problems.add({ kind: 'no_rows' });
-  if (rowCount > limits.csvRows) problems.add({ kind: 'too_many_rows', limit: limits.csvRows });
+  await survey(table, problems);
   const isReadable = problems.count === 0;
   const rows: Row<Values>[] = [];
   const preview: ImportReport['rows'] = [];

@@ -25,7 +25,7 @@ export interface Sheet<Values> {
 
 function decode({ file, encoding }: CsvUpload): string {
   if (!iconv.encodingExists(encoding)) throw invalidField('encoding', { kind: 'unknown' });
-  return iconv.decode(file, encoding).replace(/\r\n?/g, '\n');
+  return iconv.decode(file, encoding);
 }
 
 /** Reads and checks a file as far as that needs no database. */
@@ -48,7 +48,7 @@ export async function readSheet<Values>(
   const { delimiter, record: header } = found;
   const { row } = header;
   if (header.cells.some(cell => UNDECODED.test(cell))) problems.add({ kind: 'encoding', row });
-  else if (header.hasBrokenQuotes) problems.add({ kind: 'broken_quotes', row });
+  else if (header.fault) problems.add({ kind: header.fault, row });
   const positions = mapColumns(header, names, upload.columns, problems);
   if (problems.count === 0) {
     const missing = format.neededColumns.filter(column => !positions.has(column));
