@@ -1,18 +1,30 @@
 import type { ReactElement } from 'react';
+import { useMember } from '../context/MemberContext';
 import { AccountScreen } from '../screens/account/AccountScreen';
-import { CustomersScreen } from '../screens/account/CustomersScreen';
-import { TeamScreen } from '../screens/account/TeamScreen';
+import { AddressesScreen } from '../screens/account/AddressesScreen';
+import { CustomerScreen } from '../screens/customers/CustomerScreen';
+import { CustomersScreen } from '../screens/customers/CustomersScreen';
+import { PriceListScreen } from '../screens/customers/PriceListScreen';
+import { TeamScreen } from '../screens/team/TeamScreen';
 import { createSplitNavigator } from './createSplitNavigator';
 import type { AccountParams } from './routes';
 
 const Stack = createSplitNavigator<AccountParams>();
 
 export function AccountStack(): ReactElement {
+  const { role } = useMember();
   return (
     <Stack.Navigator>
       <Stack.Screen name="Account" component={AccountScreen} />
-      <Stack.Screen name="Team" component={TeamScreen} />
-      <Stack.Screen name="Customers" component={CustomersScreen} />
+      {role !== 'staff' && <Stack.Screen name="Addresses" component={AddressesScreen} />}
+      {role !== 'buyer' && <Stack.Screen name="Team" component={TeamScreen} />}
+      {role === 'staff' && (
+        <>
+          <Stack.Screen name="Customers" component={CustomersScreen} />
+          <Stack.Screen name="Customer" component={CustomerScreen} />
+          <Stack.Screen name="PriceList" component={PriceListScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

@@ -1,18 +1,18 @@
-import { type Endpoint, endpoints, type ReplyOf, urlOf } from '@b2b/domain';
+import { type Endpoint, endpoints, errorCodes, MEGABYTE, type ReplyOf, urlOf } from '@b2b/domain';
 import type { Dispatch } from '@reduxjs/toolkit';
 import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
 import { readPersisted } from '../features/persistence';
 import { sessionExpired } from '../features/session';
 import { tokensRenewed, tokensSlice, type TokensState } from '../features/tokens';
-import { isRefusal, localError, toApiError } from './apiError';
+import type { PickedFile } from '../utils/pickedFile';
+import { type ApiError, isRefusal, localError, toApiError } from './apiError';
 import { serverUrl } from './serverUrl';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 
 export interface Upload {
-  /** A browser's File, or a file on the phone. */
-  file: Blob | { uri: string; name: string; type: string };
+  file: PickedFile;
   /** Hears the share that has been sent, from 0 to 1. */
   onProgress?: (share: number) => void;
 }
@@ -51,13 +51,21 @@ function payloadOf({ body, file, onProgress }: Call): AxiosRequestConfig {
     if (value === undefined) continue;
     data.append(name, typeof value === 'string' ? value : JSON.stringify(value));
   }
-  data.append('file', file as Blob);
+  data.append('file', file);
   return {
     data,
     timeout: UPLOAD_TIMEOUT_MS,
     headers: { 'Content-Type': 'multipart/form-data' },
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
   };
+}
+
+/** A server that refuses a file halfway drops the connection, which would look like being offline. */
+function refuseIfTooLarge({ uploadBytes = Infinity }: Endpoint, { file }: Call): void {
+  if (!file || file.size <= uploadBytes) return;
+  const [status, message] = errorCodes.body_too_large;
+  const details = { megabytes: uploadBytes / MEGABYTE };
+  throw { code: 'body_too_large', status, message, details } satisfies ApiError;
 }
 
 export function createClient({ getState, dispatch }: TokenStore): Client {
@@ -113,6 +121,7 @@ export function createClient({ getState, dispatch }: TokenStore): Client {
   });
 
   const client: Client = async (endpoint, call = {}, options = {}) => {
+    refuseIfTooLarge(endpoint, call);
     const sessionId = endpoint.access === 'guest' ? undefined : getState().tokens.sessionId;
     const { data } = await http
       .request({

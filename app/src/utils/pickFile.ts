@@ -9,9 +9,14 @@ const accepted: Record<FileKind, string[]> = {
 /** Asks for one file; null when the user backs out. */
 export async function pickFile(kind: FileKind): Promise<PickedFile | null> {
   try {
-    const [{ uri, name, type }] = await pick({ type: accepted[kind] });
+    const [{ uri, name, type, size }] = await pick({ type: accepted[kind] });
     // React Native's FormData streams the file from its address and takes no real Blob.
-    const part = { uri, name: name ?? kind, type: type ?? 'application/octet-stream' };
+    const part = {
+      uri,
+      name: name ?? kind,
+      type: type ?? 'application/octet-stream',
+      size: size ?? 0,
+    };
     return part as unknown as PickedFile;
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {

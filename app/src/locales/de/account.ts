@@ -1,7 +1,6 @@
 import type { account as english } from '../en/account';
 
 export const account: typeof english = {
-  profile: 'Profil',
   editProfile: 'Profil bearbeiten',
   name: 'Name',
   phone: 'Telefon',
@@ -10,7 +9,6 @@ export const account: typeof english = {
   currentPassword: 'Aktuelles Passwort',
   passwordSignsOut: 'Ihre anderen Geräte werden abgemeldet.',
   passwordChanged: 'Passwort geändert',
-  limit: 'Ihr Bestelllimit',
   language: 'Sprache',
   languageNotSaved: 'Die Sprache wurde nur auf diesem Gerät geändert, bis zur nächsten Anmeldung.',
   theme: 'Darstellung',
@@ -32,6 +30,7 @@ export const account: typeof english = {
   deleteAddress: '{{label}} löschen?',
   deleteAddressHint: 'Bereits erteilte Aufträge behalten ihre Kopie.',
   signOutTitle: 'Abmelden und Änderungen verlieren?',
+  signOutAnyway: 'Trotzdem abmelden',
   signOutMessage:
     'Änderungen an Ihrem Warenkorb haben den Server noch nicht erreicht. Beim Abmelden gehen sie verloren.',
 };

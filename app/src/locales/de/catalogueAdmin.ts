@@ -23,7 +23,6 @@ export const catalogueAdmin: typeof english = {
   setStock: 'Bestand setzen',
   onHand: 'Anzahl im Regal',
   stockLeft: 'Offene Aufträge belegen {{reserved, integer}}, es bleiben {{left, integer}}.',
-  stockSummary: '{{onHand, integer}} im Regal, {{left, integer}} nach offenen Aufträgen',
   lowStockAt: 'Knapp ab',
   lowStockAtHint: 'Gilt als knapp, wenn höchstens so viele bleiben',
   specs: 'Technische Daten',
@@ -47,6 +46,7 @@ export const catalogueAdmin: typeof english = {
   removeImageTitle: 'Dieses Bild entfernen?',
   remove: 'Entfernen',
   categories: 'Kategorien',
+  editCategories: 'Kategorien bearbeiten',
   noCategories: 'Noch keine Kategorien',
   noCategoriesHint:
     'Legen Sie hier eine an, oder importieren Sie Produkte mit einer Kategoriespalte.',

@@ -5,6 +5,7 @@ export const common: typeof english = {
   add: 'Hinzufügen',
   cancel: 'Abbrechen',
   delete: 'Löschen',
+  done: 'Fertig',
   edit: 'Bearbeiten',
   retry: 'Erneut versuchen',
   save: 'Speichern',

@@ -1,11 +1,16 @@
 export { account } from './account';
 export { auth } from './auth';
+export { cart } from './cart';
 export { filters, pastedList, product, search } from './catalogue';
 export { catalogueAdmin } from './catalogueAdmin';
 export { common } from './common';
+export { customers } from './customers';
 export { errors } from './errors';
+export { imports } from './imports';
 export { kit } from './kit';
+export { orders } from './orders';
 export { problems } from './problems';
 export { quotes } from './quotes';
 export { rfqs } from './rfqs';
 export { shell } from './shell';
+export { team } from './team';

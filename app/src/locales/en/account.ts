@@ -1,5 +1,4 @@
 export const account = {
-  profile: 'Profile',
   editProfile: 'Edit profile',
   name: 'Name',
   phone: 'Phone',
@@ -8,7 +7,6 @@ export const account = {
   currentPassword: 'Current password',
   passwordSignsOut: 'Your other devices will be signed out.',
   passwordChanged: 'Password changed',
-  limit: 'Your order limit',
   language: 'Language',
   languageNotSaved: 'The language was changed on this device only, until your next sign-in.',
   theme: 'Theme',
@@ -30,6 +28,7 @@ export const account = {
   deleteAddress: 'Delete {{label}}?',
   deleteAddressHint: 'Orders that were placed with it keep their copy.',
   signOutTitle: 'Sign out and lose cart changes?',
+  signOutAnyway: 'Sign out anyway',
   signOutMessage:
     'Changes to your cart have not reached the server yet. Signing out discards them.',
 };

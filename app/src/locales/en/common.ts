@@ -5,6 +5,7 @@ export const common = {
   add: 'Add',
   cancel: 'Cancel',
   delete: 'Delete',
+  done: 'Done',
   edit: 'Edit',
   retry: 'Retry',
   save: 'Save',

@@ -1,0 +1,87 @@
+import type { imports as english } from '../en/imports';
+
+export const imports: typeof english = {
+  products: {
+    title: 'Produkte importieren',
+    hint: 'Eine CSV-Datei mit Kopfzeile. Produkte werden über die Artikelnummer zugeordnet; neue brauchen auch Name und Listenpreis. Leere Zellen ändern nichts.',
+  },
+  prices: {
+    title: 'Preise importieren',
+    hint: 'Eine CSV-Datei mit Kopfzeile und Spalten für Artikelnummer und Preis. Ohne Datum gilt ein Preis ab heute und unbefristet.',
+  },
+  chooseFile: 'Datei wählen',
+  otherFile: 'Neu wählen',
+  encoding: 'Zeichenkodierung',
+  encodingHint: 'Ändern Sie sie, wenn Umlaute oder Währungszeichen falsch aussehen.',
+  encodings: {
+    'utf-8': 'UTF-8',
+    'windows-1252': 'Westeuropäisch (Windows-1252)',
+    'windows-1250': 'Mitteleuropäisch (Windows-1250)',
+    'windows-1251': 'Kyrillisch (Windows-1251)',
+    'utf-16': 'Unicode-Text (UTF-16)',
+    macintosh: 'Mac Roman',
+    cp850: 'MS-DOS (850)',
+  },
+  preview: 'Erste Zeilen, wie gelesen',
+  row: 'Zeile',
+  mapping: 'Spalten',
+  leftOut: 'Nicht importiert',
+  columns: {
+    sku: 'Artikelnummer',
+    name: 'Name',
+    listPrice: 'Listenpreis',
+    brand: 'Marke',
+    category: 'Kategorie',
+    description: 'Beschreibung',
+    unit: 'Einheit',
+    packSize: 'Packungsgröße',
+    vatPercent: 'MwSt. in Prozent',
+    stockQty: 'Anzahl im Regal',
+    lowStockAt: 'Knapp ab',
+    price: 'Vertragspreis',
+    validFrom: 'Gültig ab',
+    validTo: 'Gültig bis',
+  },
+  sending: 'Datei wird gesendet …',
+  checking: 'Zeilen werden geprüft …',
+  saving: 'Zeilen werden gespeichert …',
+  ready: 'Bereit zum Import',
+  counts:
+    '{{created, integer}} neu, {{changed, integer}} geändert, {{unchanged, integer}} unverändert',
+  finished: 'Import abgeschlossen',
+  problemCount_one: '1 Fehler',
+  problemCount_other: '{{count, integer}} Fehler',
+  allOrNothing:
+    'Importiert wird erst, wenn alles stimmt. Korrigieren Sie Datei, Kodierung oder Spalten.',
+  showProblems: 'Die ersten {{number}} anzeigen',
+  showAllProblems: 'Alle anzeigen',
+  inFile: 'Datei',
+  inRow: 'Zeile {{row}}',
+  inColumn: 'Spalte {{name}}',
+  value: '„{{value}}“',
+  problems: {
+    encoding:
+      'Kein Text in der gewählten Kodierung. Wählen Sie eine andere oder speichern Sie die Datei als CSV UTF-8',
+    no_rows: 'Die Datei hat keine Zeilen unter der Kopfzeile',
+    too_many_rows: 'Eine Datei darf höchstens {{limit}} Zeilen haben',
+    broken_quotes: 'Ein Anführungszeichen ist nicht geschlossen oder im Text nicht verdoppelt',
+    extra_cells:
+      'Hat mehr Zellen als die Kopfzeile. Setzen Sie Werte mit Trennzeichen in Anführungszeichen',
+    column_missing: 'Keine Überschrift wurde als diese Spalte erkannt. Wählen Sie eine',
+    column_ambiguous: 'Mehrere Spalten haben diese Überschrift. Wählen Sie eine',
+    header_unknown: 'Die Datei hat keine solche Überschrift',
+    nothing_to_import: 'Außer der Artikelnummer wurde keine Spalte erkannt. Wählen Sie die Spalten',
+    number: 'Muss eine Zahl sein',
+    ambiguous_number:
+      'Kann {{first}} oder {{second}} bedeuten. Schreiben Sie es wie 1234 oder 1,2340',
+    ambiguous_date: 'Kann {{first}} oder {{second}} bedeuten. Schreiben Sie es als JJJJ-MM-TT',
+    vat_fraction:
+      'Sieht wie ein Bruchteil aus. Schreiben Sie 19 für 19 %, oder ergänzen Sie das %-Zeichen',
+    sku_mangled:
+      'Eine Tabellenkalkulation hat diese Artikelnummer gekürzt. Formatieren Sie die Spalte als Text und geben Sie sie neu ein',
+    sku_unknown: 'Kein Produkt hat diese Artikelnummer',
+    repeats_row: 'Steht bereits in Zeile {{otherRow}}',
+    totals_row: 'Sieht wie eine Summenzeile aus. Löschen Sie sie',
+    needed_when_new: 'Für einen neuen Eintrag erforderlich',
+  },
+};

@@ -1,0 +1,72 @@
+import type { Invite } from '@b2b/domain';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ConfirmRequest } from '../../../components/ConfirmRequest';
+import { QueryView } from '../../../components/QueryView';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/useFormat';
+import { useListInvitesQuery, useRevokeInviteMutation } from '../../../services/teamApi';
+import { RightsBadges } from './RightsBadges';
+
+function InviteCard({ invite }: { invite: Invite }): ReactElement {
+  const { t } = useTranslation();
+  const { instant } = useFormat();
+  const [revokeInvite] = useRevokeInviteMutation();
+  const [asking, setAsking] = useState(false);
+  const { id, email, expired, issuedByName, expiresAt } = invite;
+  return (
+    <Card className="flex-row items-center gap-2">
+      <View className="flex-1 gap-1.5">
+        <Text variant="heading">{email}</Text>
+        <RightsBadges {...invite} lapse={expired ? t('team.expired') : undefined} />
+        <Text variant="caption">
+          {t('team.invitedBy', { name: issuedByName, time: instant(expiresAt) })}
+        </Text>
+      </View>
+      <Button
+        danger
+        compact
+        variant="quiet"
+        label={t('team.revoke')}
+        aria-label={t('team.revokeFor', { email })}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmRequest
+          title={t('team.revokeTitle')}
+          message={t('team.revokeHint', { email })}
+          confirmLabel={t('team.revoke')}
+          send={() => revokeInvite({ params: { id } }).unwrap()}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The invites that nobody has used. Draws nothing while there are none. */
+export function InviteList({ companyId }: { companyId: string }): ReactElement {
+  const { t } = useTranslation();
+  const invites = useListInvitesQuery(
+    { query: { companyId } },
+    { refetchOnMountOrArgChange: true },
+  );
+  return (
+    <QueryView query={invites} skeleton={null}>
+      {({ items }) =>
+        items.length > 0 && (
+          <View className="gap-2.5">
+            <SectionTitle title={t('team.invites')} />
+            {items.map(invite => (
+              <InviteCard key={invite.id} invite={invite} />
+            ))}
+          </View>
+        )
+      }
+    </QueryView>
+  );
+}
