@@ -1,11 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-const chromiumOnPath = (process.env.PATH ?? '')
-  .split(path.delimiter)
-  .flatMap(folder => ['chromium', 'chromium-browser'].map(name => path.join(folder, name)))
-  .find(existsSync);
+import { launchOptions } from './support/chromium';
 
 export default defineConfig({
   outputDir: process.env.E2E_OUTPUT_DIR ?? '../test-results',
@@ -16,7 +10,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? chromiumOnPath },
+    launchOptions,
     actionTimeout: 20_000,
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',

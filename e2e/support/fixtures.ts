@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { type Person, setUpSupplier } from '../../server/test/support/people';
 import { TestServer } from './server';
+import { storeSession } from './session';
 
 interface Fixtures {
   /** Each test has its own. It stays empty unless the test asks for `staff` or `customer`. */
@@ -14,27 +14,6 @@ interface Fixtures {
   openAs: (person: Person, address?: string) => Promise<void>;
   /** Whether list and detail stand side by side in this project. */
   wide: boolean;
-}
-
-/** Leaves in the browser's storage what the app itself does at sign-in. */
-async function storeSession(page: Page, person: Person) {
-  await person.signIn();
-  const { member, accessToken, refreshToken } = person.tokens!;
-  const id = randomUUID();
-  const slices = {
-    session: { id, member },
-    tokens: { sessionId: id, accessToken, refreshToken },
-    preferences: { language: member.locale },
-  };
-  await page.goto('/health');
-  await page.evaluate(stored => {
-    localStorage.clear();
-    for (const [name, fields] of Object.entries(stored)) {
-      const entries = Object.entries({ ...fields, _persist: { version: 1 } });
-      const texts = entries.map(([field, value]) => [field, JSON.stringify(value)]);
-      localStorage.setItem(`persist:${name}`, JSON.stringify(Object.fromEntries(texts)));
-    }
-  }, slices);
 }
 
 export const test = base.extend<Fixtures>({
