@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, type FlatListProps, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { KeyboardFrame } from './KeyboardFrame';
 
 const COLUMN = 'w-full max-w-[680px] self-center px-4';
 
@@ -11,6 +12,14 @@ interface FormScrollProps extends Pick<ScrollViewProps, 'children' | 'refreshCon
   className?: string;
 }
 
+function Footer({ footer }: FormScrollProps): ReactNode {
+  return footer ? (
+    <View className="border-t border-line bg-card">
+      <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>
+    </View>
+  ) : null;
+}
+
 /** A scrolling page that stays clear of the keyboard, and keeps a readable width on a tablet. */
 export function FormScroll({
   children,
@@ -18,29 +27,36 @@ export function FormScroll({
   className,
   refreshControl,
 }: FormScrollProps): ReactElement {
-  // KeyboardAvoidingView has to be told how far down the window it starts.
-  const frame = useRef<View>(null);
-  const [top, setTop] = useState(0);
   return (
-    <View
-      ref={frame}
-      className="flex-1 bg-page"
-      onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
-    >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} className="flex-1">
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          contentContainerClassName="grow"
-        >
-          <View className={twMerge(COLUMN, 'grow gap-4 pb-8 pt-4', className)}>{children}</View>
-        </ScrollView>
-        {footer ? (
-          <View className="border-t border-line bg-card">
-            <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>
-          </View>
-        ) : null}
-      </KeyboardAvoidingView>
-    </View>
+    <KeyboardFrame>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerClassName="grow"
+      >
+        <View className={twMerge(COLUMN, 'grow gap-4 pb-8 pt-4', className)}>{children}</View>
+      </ScrollView>
+      <Footer footer={footer} />
+    </KeyboardFrame>
+  );
+}
+
+/** The same page for hundreds of rows, of which it draws those near the screen. */
+export function FormList<Row>({
+  footer,
+  ...list
+}: FlatListProps<Row> & Pick<FormScrollProps, 'footer'>): ReactElement {
+  return (
+    <KeyboardFrame>
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        // Android would take the focus from an input that it clips.
+        removeClippedSubviews={false}
+        windowSize={7}
+        contentContainerClassName={`${COLUMN} gap-2 pb-8 pt-4`}
+        {...list}
+      />
+      <Footer footer={footer} />
+    </KeyboardFrame>
   );
 }

@@ -7,7 +7,7 @@ import { Input } from './Input';
 
 const DIGIT_WIDTH = 11;
 // The track shows around a key without taking from its 44-point target.
-const KEY = 'rounded-[14px] border-[3px] border-accent-tint bg-card';
+const KEY = 'rounded-[14px] border-[3px] bg-card';
 
 interface StepperProps {
   /** Names the input, and the buttons after it. */
@@ -44,6 +44,8 @@ export function Stepper({
   const { fontScale } = useWindowDimensions();
   const [draft, setDraft] = useState<string | null>(null);
   const text = draft ?? String(value);
+  const track = invalid ? 'bg-bad-tint' : 'bg-accent-tint';
+  const key = `${KEY} ${invalid ? 'border-bad-tint' : 'border-accent-tint'}`;
 
   // From a number between two steps, the buttons go to the nearest step on that side.
   const shown = Number(text);
@@ -76,7 +78,7 @@ export function Stepper({
 
   return (
     <View className={twMerge('flex-row', className)}>
-      <View className="flex-row items-center rounded-[14px] bg-accent-tint">
+      <View className={`flex-row items-center rounded-[14px] ${track}`}>
         {below < min && onRemove ? (
           <IconButton
             icon="trash-can-outline"
@@ -84,7 +86,7 @@ export function Stepper({
             label={t('kit.remove', { label })}
             disabled={disabled}
             onPress={onRemove}
-            className={KEY}
+            className={key}
           />
         ) : (
           <IconButton
@@ -93,7 +95,7 @@ export function Stepper({
             label={t('kit.decrease', { label })}
             disabled={disabled || below < min}
             onPress={() => stepTo(below)}
-            className={KEY}
+            className={key}
           />
         )}
         <Input
@@ -116,7 +118,7 @@ export function Stepper({
           label={t('kit.increase', { label })}
           disabled={disabled || above > max}
           onPress={() => stepTo(above)}
-          className={KEY}
+          className={key}
         />
       </View>
     </View>

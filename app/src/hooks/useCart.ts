@@ -33,6 +33,11 @@ export function useCart(): Cart | undefined {
   return useAppSelector(selectCart);
 }
 
+/** Whether edits are on their way to the server just now. */
+export function useIsCartSyncing(): boolean {
+  return useAppSelector(state => state.connection.online && state.cart.edits.length > 0);
+}
+
 /** The quantity of a product's unlocked line, or 0. Renders again only when that changes. */
 export function useCartQty(productId: string): number {
   return useAppSelector(state => selectQty(state, productId));

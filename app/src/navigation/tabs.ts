@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { TabIconName } from '../components/TabIcon';
 import type { shell } from '../locales/en/shell';
 import { useCartBadge } from '../screens/cart/useCartBadge';
+import { useOrdersBadge } from '../screens/orders/useOrdersBadge';
+import { useRfqBadge } from '../screens/rfqs/useRfqBadge';
 import { AccountStack } from './AccountStack';
 import { CartStack } from './CartStack';
 import { CatalogueStack } from './CatalogueStack';
@@ -32,8 +34,20 @@ const cart: Tab = {
   stack: CartStack,
   useBadge: useCartBadge,
 };
-const orders: Tab = { name: 'OrdersTab', label: 'orders', icon: 'truck', stack: OrderStack };
-const rfqs: Tab = { name: 'RfqsTab', label: 'rfqs', icon: 'file-document', stack: RfqStack };
+const orders: Tab = {
+  name: 'OrdersTab',
+  label: 'orders',
+  icon: 'truck',
+  stack: OrderStack,
+  useBadge: useOrdersBadge,
+};
+const rfqs: Tab = {
+  name: 'RfqsTab',
+  label: 'rfqs',
+  icon: 'file-document',
+  stack: RfqStack,
+  useBadge: useRfqBadge,
+};
 const account: Tab = { name: 'AccountTab', label: 'account', icon: 'account', stack: AccountStack };
 
 const customerTabs = [catalogue, cart, orders, rfqs, account];

@@ -1,7 +1,8 @@
 import { type Cart, endpoints } from '@b2b/domain';
-import type { AppDispatch, AppThunk } from '../store';
+import type { AppThunk } from '../store';
 import { api } from './api';
 import { mutation, query } from './bind';
+import { onReply } from './onReply';
 
 /** Shows the cart that a write answered with. A read that was under way is older, so it goes first. */
 export function keepCart(cart: Cart): AppThunk<Promise<void>> {
@@ -18,14 +19,7 @@ export function keepCart(cart: Cart): AppThunk<Promise<void>> {
   };
 }
 
-const keepsReply = {
-  onQueryStarted(_: unknown, call: { dispatch: unknown; queryFulfilled: Promise<{ data: Cart }> }) {
-    call.queryFulfilled.then(
-      ({ data }) => (call.dispatch as AppDispatch)(keepCart(data)),
-      () => undefined,
-    );
-  },
-};
+const keepsReply = onReply(keepCart);
 
 export const cartApi = api.injectEndpoints({
   endpoints: build => ({

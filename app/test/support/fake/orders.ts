@@ -1,4 +1,12 @@
-import { mayRead, type Order, type OrderState, type Profile } from '@b2b/domain';
+import {
+  mayRead,
+  type Order,
+  type OrderAction,
+  orderActionsFor,
+  type OrderState,
+  orderTransitions,
+  type Profile,
+} from '@b2b/domain';
 import type { FakeAccounts } from './accounts';
 import type { FakeCart } from './cart';
 import { emit } from './channel';
@@ -45,7 +53,22 @@ export function fakeOrders({ addresses }: FakeAccounts, cart: FakeCart) {
     return move(order, order.state, member);
   }
 
+  function take(action: OrderAction, by: Profile, id: string, trackingNo?: string | null) {
+    const order = byId(readableBy(by), id);
+    const { state } = order;
+    if (!orderActionsFor(state, by.role).includes(action))
+      refuse('order_state_conflict', { state });
+    return move(order, orderTransitions[action].to, by, trackingNo);
+  }
+
   const handlers: Handlers = {
+    approveOrder: ({ member, params }) => take('approve', member, params.id),
+    rejectOrder: ({ member, params }) => take('reject', member, params.id),
+    cancelOrder: ({ member, params }) => take('cancel', member, params.id),
+    advanceOrder: ({ member, params, body }) => {
+      const steps = { confirmed: 'confirm', shipped: 'ship', delivered: 'deliver' } as const;
+      return take(steps[body.state], member, params.id, body.trackingNo);
+    },
     getOrder: ({ member, params }) => byId(readableBy(member), params.id),
     listOrders: ({ member, query }) =>
       pageOf(

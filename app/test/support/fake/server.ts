@@ -27,7 +27,7 @@ export function startFakeServer() {
   const subjects = fakeSubjects();
   const handlers: Handlers = Object.assign({}, ...Object.values(subjects).map(s => s.handlers));
   const requests: [EndpointName, unknown][] = [];
-  const repliesByKey = new Map<string, unknown>();
+  const repliesByKey = new Map<string, { sent: string; reply: unknown }>();
 
   const server = {
     ...subjects,
@@ -61,8 +61,11 @@ export function startFakeServer() {
     requests.push([name, request]);
     const handler = handlers[name] as ((request: unknown) => unknown) | undefined;
     if (!handler) throw new Error(`The fake has no handler for ${name}`);
-    const reply = repliesByKey.get(idempotencyKey) ?? endpoint.reply.parse(await handler(request));
-    if (idempotencyKey) repliesByKey.set(idempotencyKey, reply);
+    const sent = JSON.stringify([path, request.body]);
+    const earlier = repliesByKey.get(idempotencyKey);
+    if (earlier && earlier.sent !== sent) refuse('idempotency_key_reused');
+    const reply = earlier?.reply ?? endpoint.reply.parse(await handler(request));
+    if (idempotencyKey) repliesByKey.set(idempotencyKey, { sent, reply });
     return server.losesReplyOf.delete(name) ? undefined : reply;
   }
 

@@ -1,0 +1,47 @@
+import type { Order } from '@b2b/domain';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../context/ToastContext';
+import { useIsCartSyncing } from '../../hooks/useCart';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { useOpen } from '../../navigation/useOpen';
+import { useReorderMutation } from '../../services/orderApi';
+
+const NAMES_SHOWN = 3;
+
+function firstOf(names: string[]): string {
+  return [...names.slice(0, NAMES_SHOWN), ...(names.length > NAMES_SHOWN ? ['…'] : [])].join(', ');
+}
+
+/** Copies an order's available lines to the cart, and says what was left out or rounded. */
+export function useReorder(order: Order): { onPress: () => void; busy: boolean } {
+  const { t } = useTranslation();
+  const { errorText } = useErrorText();
+  const toast = useToast();
+  const open = useOpen();
+  const sendOnce = useIdempotencyKey();
+  const [reorder, { isLoading }] = useReorderMutation();
+  // A queued edit that arrived later would overwrite what this adds.
+  const isSyncing = useIsCartSyncing();
+
+  async function send(): Promise<void> {
+    const { skipped, adjusted } = await sendOnce(reorder, { params: { id: order.id } });
+    const remarks: string[] = [];
+    if (skipped.length > 0) {
+      const names = firstOf(skipped.map(line => line.name));
+      remarks.push(t('orders.unavailable', { count: skipped.length, names }));
+    }
+    if (adjusted.length > 0) {
+      const names = firstOf(adjusted.map(line => t('orders.adjustedLine', line)));
+      remarks.push(t('orders.adjusted', { names }));
+    }
+    if (remarks.length > 0) toast(remarks.join(' '), { tone: 'warning' });
+    else toast(t('orders.reordered'));
+    if (skipped.length < order.lineCount) open.cart();
+  }
+
+  return {
+    busy: isLoading || isSyncing,
+    onPress: () => void send().catch(error => toast(errorText(error), { tone: 'bad' })),
+  };
+}
