@@ -70,3 +70,8 @@ it('skips blank lines, rules and a header, and takes the columns that the header
 it('reads a line with fewer cells than the header as if there were none', () => {
   expect(likeliest('Pos;SKU;Qty\nAB-100;10')).toEqual([{ sku: 'AB-100', qty: 10 }]);
 });
+
+it('reads no quantity from a line too long to be a row, and stops at the given count', () => {
+  expect(likeliest(`AB-100\t${'x'.repeat(1990)}\t1000`)).toMatchObject([{ qty: null }]);
+  expect(parsePastedList('AB-100 1\n'.repeat(9), 3)).toHaveLength(3);
+});

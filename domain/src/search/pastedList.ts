@@ -29,8 +29,10 @@ const QTY_CELL = new RegExp(`^${QTY}$`, 'i');
 const QTY_LAST = new RegExp(`^(.*?\\S)(?:\\s+[-–:=]|:)?\\s+(${QTY})$`, 'i');
 const QTY_FIRST = new RegExp(`^(\\d[\\d.,]*\\s*${UNIT})\\s+(.+)$`, 'i');
 const THOUSANDS = /^[1-9]\d{0,2}(?:[.,'’\u00a0\u202f]\d{3})+$/;
-/** A line of any real list is far shorter; the patterns above are not meant for more. */
-const READ_LENGTH = 1500;
+// Longer text is no header, no SKU with a quantity, and no row: patterns are not tried on it.
+const LONGEST_HEADER = 40;
+const LONGEST_SPACED = 200;
+const LONGEST_ROW = 2000;
 
 function readQuantity(cell: string): number | null {
   const digits = QTY_CELL.exec(cell.replace(/(\d) (?=\d{3}\b)/g, '$1\u00a0'))?.[1] ?? '';
@@ -53,7 +55,7 @@ function cellsOf(line: string): string[] {
 
 function columnsOf(line: string): Columns | null {
   for (const cells of [cellsOf(line), line.trim().split(/\s+/)]) {
-    const sku = cells.findIndex(cell => SKU_HEADER.test(cell));
+    const sku = cells.findIndex(cell => cell.length <= LONGEST_HEADER && SKU_HEADER.test(cell));
     const qty = cells.findIndex(cell => QTY_HEADER.test(cell));
     if (sku >= 0 && (qty >= 0 || cells.length === 1)) return { sku, qty, count: cells.length };
   }
@@ -73,6 +75,7 @@ function readCells(cells: string[], columns: Columns | null): LineReading {
 }
 
 function readSpaced(line: string): LineReading[] {
+  if (line.length > LONGEST_SPACED) return [];
   const readings: LineReading[] = [];
   const grouped = /^(.*\S)\s+(\d{1,2} \d{3})$/.exec(line);
   const last = QTY_LAST.exec(line);
@@ -104,7 +107,12 @@ export function parsePastedList(text: string, mostLines = Infinity): PastedLine[
   for (const pasted of text.split(/[\r\n]+/)) {
     if (lines.length === mostLines) break;
     if (!/[\p{L}\p{N}]/u.test(pasted)) continue;
-    const line = pasted.slice(0, READ_LENGTH).replace(/ +/g, ' ').replace(/^ /, '');
+    if (pasted.length > LONGEST_ROW) {
+      const start = pasted.trim().slice(0, LONGEST_ROW);
+      lines.push({ text: start, readings: [{ sku: start, qty: null }] });
+      continue;
+    }
+    const line = pasted.replace(/ +/g, ' ').replace(/^ /, '');
     const header = columnsOf(line);
     if (header) columns = header;
     else

@@ -49,6 +49,8 @@ function runInTransactionOn(connection: Sqlite.Database): Run {
       : Promise.reject(new StorageUnavailable(new Error('the transaction has ended')));
 }
 
+const MAPPED_BYTES = 64 * 1024 * 1024;
+
 export function openSqlite(file: string, feed: ChangeFeed): Database {
   const writing = new Sqlite(file);
   writing.pragma('journal_mode = WAL');
@@ -59,6 +61,8 @@ export function openSqlite(file: string, feed: ChangeFeed): Database {
   const inTransaction = queryable(sqliteFlavour, runInTransactionOn(writing));
   // Its own connection, so that reads neither wait for a long write nor see half of one.
   const reading = new Sqlite(file, { readonly: true });
+  // A page of search results reads rows from all over the file; mapped, they need no system call.
+  reading.pragma(`mmap_size = ${MAPPED_BYTES}`);
 
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const events: ChangeEvent[] = [];

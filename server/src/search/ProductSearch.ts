@@ -104,7 +104,8 @@ export class ProductSearch {
     const items: ItemsBySlot = new Map();
     if (slots.length === 0) return items;
     const { index } = this.follower;
-    const seqs = slots.map(slot => index.seqs[slot]);
+    const slotOf = new Map(slots.map(slot => [index.seqs[slot], slot]));
+    const seqs = [...slotOf.keys()];
     const rows = await selectItems(this.db, { seqs, priceListId: caller.priceListId });
     const termsOf = new Map<string, ContractTerm[]>();
     for (const { id, price, validFrom, validTo } of rows) {
@@ -113,7 +114,7 @@ export class ProductSearch {
     }
     const priceOf = priceFrom(termsOf, caller.today);
     for (const row of rows) {
-      const slot = index.slotOf(row.seq);
+      const slot = slotOf.get(row.seq);
       // The index hears a moment late of what another process has archived.
       if (slot === undefined || (row.archived && !includeArchived)) continue;
       items.set(slot, Object.assign(toItem(row, priceOf), { bought: overlay.hasBought(slot) }));

@@ -1,8 +1,10 @@
+import distance from 'damerau-levenshtein';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { search, type SearchRequest } from '../../src/search/query/search';
 import { Overlay } from '../../src/search/store/Overlay';
 import { type IndexedProduct, ProductIndex } from '../../src/search/store/ProductIndex';
+import { isSlipsApart } from '../../src/search/text/slips';
 import { plainRequest, shopOf } from './shop';
 
 const WORDS =
@@ -222,4 +224,14 @@ it('does not grow as the same products are edited again and again', () => {
   const settled = footprint();
   for (let round = 5; round < 60; round++) editAll(round);
   expect(footprint()).toEqual(settled);
+});
+
+it('tells one slip as the library does', () => {
+  const words = fc.string({ unit: fc.constantFrom('a', 'b', 'c'), minLength: 1, maxLength: 4 });
+  fc.assert(
+    fc.property(words, words, (one, other) => {
+      expect(isSlipsApart(one, other, 1)).toBe(distance(one, other).steps === 1);
+    }),
+    { seed: 3, numRuns: 1000 },
+  );
 });

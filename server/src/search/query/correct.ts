@@ -1,8 +1,9 @@
 import { foldText } from '@b2b/domain';
-import distance from 'damerau-levenshtein';
 import type { Dictionary } from '../store/Dictionary';
 import type { ProductIndex } from '../store/ProductIndex';
 import { slotOfPosting } from '../store/WordIndex';
+import { countsAsWord } from '../text/queryTerms';
+import { isSlipsApart } from '../text/slips';
 import { gather, keepMatches } from './gather';
 import type { ResolvedTerm } from './resolve';
 import { Scratch } from './Scratch';
@@ -15,6 +16,7 @@ const SHORTEST_ALONE = 4;
 const SHORTEST_WITH_ANY_START = 6;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 const SHORTEST_HALF = 3;
+const MOST_CONTEXT_WORDS = 3;
 
 /** Log-likelihood points for a candidate. */
 const Points = { fitsTheRest: 5, sameStart: 1.5, sameSound: 2, secondSlip: -4, split: -1 };
@@ -37,8 +39,8 @@ interface Evidence {
 }
 
 function isKnown(index: ProductIndex, term: ResolvedTerm, isVisible: IsVisible): boolean {
-  for (const { words, onlyInSku } of term.groups) {
-    for (let at = 0; !onlyInSku && at < words.length; at++) {
+  for (const { words, match } of term.groups) {
+    for (let at = 0; match !== 'partOfSku' && at < words.length; at++) {
       const postings = index.words.postings.get(words[at]);
       if (postings.some(posting => isVisible(slotOfPosting(posting)))) return true;
     }
@@ -51,10 +53,12 @@ function isKnown(index: ProductIndex, term: ResolvedTerm, isVisible: IsVisible):
 function weigh({ index, isVisible, context }: Evidence, word: number): Candidate | undefined {
   let uses = 0;
   let usesInContext = 0;
-  for (const posting of index.words.postings.get(word)) {
-    if (!isVisible(slotOfPosting(posting))) continue;
+  const postings = index.words.postings.get(word);
+  for (let at = 0; at < postings.length; at++) {
+    const slot = slotOfPosting(postings[at]);
+    if (!isVisible(slot)) continue;
     uses++;
-    usesInContext += context[slotOfPosting(posting)];
+    usesInContext += context[slot];
   }
   if (uses === 0) return undefined;
   const fitsTheRest = usesInContext > 0;
@@ -78,7 +82,7 @@ export function wordsWithSlips(dictionary: Dictionary, typed: string, slips: num
   return dictionary.lookalikesOf(typed, slips).filter(word => {
     const text = dictionary.texts[word];
     const startsAlike = text[0] === typed[0] || text[1] === typed[1];
-    return (slips === 1 || startsAlike) && distance(typed, text).steps === slips;
+    return (slips === 1 || startsAlike) && isSlipsApart(typed, text, slips);
   });
 }
 
@@ -144,19 +148,24 @@ export function correctQuery(
   terms: ResolvedTerm[],
   isVisible: IsVisible,
 ): string | null {
-  const unknown = terms.filter(term => !isKnown(index, term, isVisible));
-  const misspelt = unknown
-    .map(({ term }) => term)
-    .filter(({ kind, text }) => kind === 'word' && text.length >= SHORTEST_WORD);
+  const misspelt = terms.filter(
+    each =>
+      each.term.kind === 'word' &&
+      each.term.text.length >= SHORTEST_WORD &&
+      !isKnown(index, each, isVisible),
+  );
   if (misspelt.length === 0) return null;
-  const rest = terms.filter(term => !unknown.includes(term) && term.term.kind !== 'filler');
+  const rest = terms
+    .filter(each => each.groups.length > 0 && countsAsWord(each.term) && !misspelt.includes(each))
+    .sort((a, b) => a.cost - b.cost)
+    .slice(0, MOST_CONTEXT_WORDS);
   const { slots, count } = gather(index, rest);
   const context = contextScratch.sized(index.size);
   for (let at = 0; at < count; at++) context[slots[at]] = 1;
   const hasOtherWords = rest.length > 0;
   const evidence = { index, isVisible, context, hasContext: count > 0, hasOtherWords };
   const corrections = new Map<string, string>();
-  for (const { text } of misspelt) {
+  for (const text of new Set(misspelt.map(({ term }) => term.text))) {
     const correction = correctionOf(evidence, text);
     if (correction) corrections.set(text, correction);
   }

@@ -2,7 +2,7 @@ import { bareText, type SearchReply } from '@b2b/domain';
 import type { CategoryNode } from '../store/CategoryTree';
 import type { ProductIndex } from '../store/ProductIndex';
 import type { Filters, Tallies } from './narrow';
-import { keepFirst, type Order } from './top';
+import { firstOf, type Order } from './top';
 
 export type Facets = SearchReply['facets'];
 
@@ -22,7 +22,7 @@ function brandFacet(
   }
   const largestFirst: Order = (a, b) =>
     counts[b] - counts[a] || (a === b ? 0 : byCode[a].name < byCode[b].name ? -1 : 1);
-  const facet = keepFirst(codes, FACET_SIZE, largestFirst)
+  const facet = firstOf(codes, FACET_SIZE, largestFirst)
     .sort(largestFirst)
     .map(code => ({ name: byCode[code].name, count: counts[code] }));
   for (const name of chosen) {
@@ -35,11 +35,11 @@ function brandFacet(
 
 /** The largest of a level's categories that hold a match, in the level's own order. */
 function largestOf(level: Int32Array, counts: Int32Array): number[] {
-  const filled: number[] = [];
+  let filled: number[] = [];
   for (let at = 0; at < level.length; at++) if (counts[level[at]] > 0) filled.push(at);
   if (filled.length > FACET_SIZE) {
     const largestFirst: Order = (a, b) => counts[level[b]] - counts[level[a]] || a - b;
-    keepFirst(filled, FACET_SIZE, largestFirst).sort((a, b) => a - b);
+    filled = firstOf(filled, FACET_SIZE, largestFirst).sort((a, b) => a - b);
   }
   return filled.map(at => level[at]);
 }

@@ -1,5 +1,4 @@
 import type { ProductIndex } from '../store/ProductIndex';
-import { countsAsWord } from '../text/queryTerms';
 import {
   type Field,
   FULL_GRADE,
@@ -50,10 +49,10 @@ function gradeTerm({ words }: ProductIndex, term: ResolvedTerm, field: Field): v
   const wordCount = term.groups.reduce((sum, group) => sum + group.words.length, 0);
   const tokenCost = field.count * POSTINGS_PER_PRODUCT + wordCount * POSTINGS_PER_WORD;
   const readsTokens = !field.isOpen && tokenCost < term.cost;
-  const anywhere = term.groups.filter(group => !group.onlyInSku);
+  const anywhere = term.groups.filter(group => group.match !== 'partOfSku');
   if (readsTokens) gradeByTokens(words, anywhere, field);
   for (const group of term.groups) {
-    if (!readsTokens || group.onlyInSku) gradeByPostings(words, group, field);
+    if (!readsTokens || group.match === 'partOfSku') gradeByPostings(words, group, field);
   }
   for (const phrase of term.phrases) gradeByPhrase(words, phrase, field);
 }
@@ -101,8 +100,18 @@ function settle(
   return kept;
 }
 
+/** In slot order, every later pass reads its columns from start to end, which is much quicker. */
+function sortIfLarge({ grades, slots, count }: Field): void {
+  if (count < grades.length / 16) return;
+  for (let slot = 0, at = 0; at < count; slot++) {
+    slots[at] = slot;
+    // Adds 1 unless the grade is 0, without a branch to mispredict.
+    at += (grades[slot] + 255) >> 8;
+  }
+}
+
 function dismiss({ grades, slots, count }: Field): void {
-  // Clearing it all is quicker than clearing more than a few in no order.
+  // Clearing it all is quicker than clearing more than a few one by one.
   if (count > grades.length / 64) grades.fill(0);
   else for (let at = 0; at < count; at++) grades[slots[at]] = 0;
 }
@@ -132,13 +141,13 @@ export function gather(
     if (!field.isOpen && field.count === 0) break;
     const earlier = field.count;
     gradeTerm(index, term, field);
+    if (earlier === 0) sortIfLarge(field);
     scores.fill(0, earlier, field.count);
     wordsMissed.fill(wordsSoFar, earlier, field.count);
     weightMissed.fill(weightSoFar, earlier, field.count);
-    const words = Number(countsAsWord(term.term));
     const weight = term.weight / totalWeight;
-    field.count = settle(field, standings, weight, words, weight);
-    wordsSoFar += words;
+    field.count = settle(field, standings, weight, 1, weight);
+    wordsSoFar++;
     weightSoFar += weight;
   }
   field.isOpen = false;

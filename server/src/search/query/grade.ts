@@ -49,7 +49,8 @@ const groupGrades = new Uint8Array(8);
 export function gradeByPostings({ postings }: WordIndex, group: WordGroup, field: Field): void {
   const { values, starts, lengths } = postings;
   const { grades, slots, isOpen } = field;
-  const { words, quality, onlyInSku } = group;
+  const { words, quality } = group;
+  const onlyInSku = group.match === 'partOfSku';
   let { count } = field;
   for (let place = 0; place < 8; place++) {
     groupGrades[place] = onlyInSku && place !== Place.sku ? 0 : gradeOf(quality, place);

@@ -1,7 +1,7 @@
 import type { ProductIndex } from '../store/ProductIndex';
 import { parseQuery } from '../text/queryTerms';
 import { wordsWithSlips } from './correct';
-import { type ResolvedTerm, resolveTerm, sameWords } from './resolve';
+import { type ResolvedTerm, resolveTerm, sameWords, type WordGroup } from './resolve';
 
 const SHORTEST_PART = 4;
 const SHORTEST_MISSPELT = 4;
@@ -21,12 +21,12 @@ function relatedWords({ words }: ProductIndex, resolved: ResolvedTerm): Resolved
   const exact = dictionary.find(text);
   const isDoubtful =
     text.length >= SHORTEST_MISSPELT && (!exact || postings.lengths[exact] <= RARE);
-  const groups = [
-    { words: parts, quality: Quality.part, onlyInSku: false },
+  const groups: WordGroup[] = [
+    { words: parts, quality: Quality.part, match: 'whole' },
     {
       words: isDoubtful ? wordsWithSlips(dictionary, text, 1) : [],
       quality: Quality.respelt,
-      onlyInSku: false,
+      match: 'whole',
     },
   ];
   return { ...resolved, groups: groups.filter(group => group.words.length > 0), phrases: [] };

@@ -1,4 +1,4 @@
-import type { LineReading, PastedLine } from '@b2b/domain';
+import { limits, type LineReading, type PastedLine } from '@b2b/domain';
 import { NO_OVERLAY } from '../store/Overlay';
 import { Flag, type ProductIndex } from '../store/ProductIndex';
 import { search } from './search';
@@ -36,7 +36,10 @@ export function resolveLine(index: ProductIndex, { text, readings }: PastedLine)
   }
   const alike = [...new Set(found.flatMap(each => each.alike))].filter(isSold);
   const { sku, qty } = readings[0];
-  const suggested = named.length > 1 || sku.length < 2 ? [] : suggestionsFor(index, sku);
+  const suggested =
+    named.length > 1 || sku.length < 2
+      ? []
+      : suggestionsFor(index, sku.slice(0, limits.queryLength));
   const candidates = [...new Set([...alike, ...suggested])].slice(0, MOST_CANDIDATES);
   return { text, qty, slot: undefined, candidates };
 }

@@ -8,7 +8,7 @@ import { rewardCloseness } from './closeness';
 import type { Matches } from './gather';
 import type { ResolvedTerm } from './resolve';
 import { Scratch } from './Scratch';
-import { bestOf, keepFirst, orderOf } from './top';
+import { bestOf, firstOf, orderOf } from './top';
 
 /** Closeness is judged for this many of the best matches, whichever page is asked for. */
 const CLOSENESS_WINDOW = 120;
@@ -24,6 +24,8 @@ const preference = Float64Array.from(
     (flags & Flag.inStock ? 0.007 : 0) -
     (flags & Flag.archived ? 0.05 : 0),
 );
+
+const ABOVE_ANY_LEAD = 2 ** 56;
 
 /** Each SKU tier outranks any score below it. */
 const Tier = { prefix: 1, alike: 2, exact: 3 };
@@ -74,11 +76,12 @@ function scoreForSort(index: ProductIndex, matches: Matches, ranking: Ranking): 
   if (sort === 'name') {
     for (let at = 0; at < count; at++) scores[at] = -nameLeads[slots[at]];
   } else if (sort === 'relevance') {
-    const lengthMatters = terms.length > 0;
+    const isBrowsing = terms.length === 0;
     for (let at = 0; at < count; at++) {
       const slot = slots[at];
-      scores[at] += preference[flags[slot] | (slot < own.length ? own[slot] : 0)];
-      if (lengthMatters) scores[at] -= lengthPenalty[nameLengths[slot]];
+      const preferred = preference[flags[slot] | (slot < own.length ? own[slot] : 0)];
+      if (isBrowsing) scores[at] = preferred * ABOVE_ANY_LEAD - nameLeads[slot];
+      else scores[at] += preferred - lengthPenalty[nameLengths[slot]];
     }
   } else {
     const direction = sort === 'price' ? -1 : 1;
@@ -105,7 +108,7 @@ export function rank(
     const window = bestOf(matches, CLOSENESS_WINDOW, order);
     rewardCloseness(index.words, ranking.terms, matches, window);
     // The bonus only ever raises a score, so the window stays ahead of the rest.
-    if (wanted <= CLOSENESS_WINDOW) best = keepFirst(window, wanted, order);
+    if (wanted <= CLOSENESS_WINDOW) best = firstOf(window, wanted, order);
   }
   best ??= bestOf(matches, wanted, order);
   return best.sort(order).map(at => matches.slots[at]);

@@ -9,7 +9,8 @@ import { KEY_MARK } from '../text/units';
 export interface WordGroup {
   words: ArrayLike<number>;
   quality: number;
-  onlyInSku: boolean;
+  /** `part` if the words merely hold the term, and `partOfSku` if that counts only in a SKU. */
+  match: 'whole' | 'part' | 'partOfSku';
 }
 
 /** Words that match a term when they stand in a row. */
@@ -40,7 +41,8 @@ const Quality = {
   insideCompound: 0.48,
   numberStart: 0.36,
   insideNumber: 0.2,
-  partOfSku: 0.6,
+  startOfSku: 0.8,
+  insideSku: 0.6,
 };
 const SHORTEST_IN_COMPOUND = 5;
 const weightByKind: Record<Term['kind'], number> = {
@@ -53,7 +55,7 @@ const weightByKind: Record<Term['kind'], number> = {
 const HEAD_WEIGHT = 1.25;
 const LONGEST_JOINED_WORD = 30;
 
-export function postingCount({ postings }: WordIndex, words: ArrayLike<number>): number {
+function postingCount({ postings }: WordIndex, words: ArrayLike<number>): number {
   let count = 0;
   for (let at = 0; at < words.length; at++) count += postings.lengths[words[at]];
   return count;
@@ -81,18 +83,21 @@ export function sameWords(dictionary: Dictionary, text: string): number[] {
 function groupsOf(dictionary: Dictionary, reading: Reading & { text: string }): WordGroup[] {
   const { text, match } = reading;
   const groups: WordGroup[] = [];
-  const add = (words: ArrayLike<number>, quality: number): void => {
-    if (words.length === 0) return;
-    groups.push({ words, quality: quality * reading.quality, onlyInSku: match === 'partOfSku' });
+  const add = (
+    words: ArrayLike<number>,
+    quality: number,
+    as: WordGroup['match'] = 'whole',
+  ): void => {
+    if (words.length > 0) groups.push({ words, quality: quality * reading.quality, match: as });
   };
+  if (match === 'partOfSku') {
+    add(dictionary.grams.startingWith(text), Quality.startOfSku, match);
+    add(dictionary.grams.holding(text), Quality.insideSku, match);
+    return groups;
+  }
   const exact = dictionary.find(text);
   if (exact) add([exact], 1);
   if (text.startsWith(KEY_MARK)) return groups;
-  if (match === 'partOfSku') {
-    add(dictionary.grams.startingWith(text), Quality.partOfSku);
-    add(dictionary.grams.holding(text), Quality.partOfSku);
-    return groups;
-  }
   const { same, kin } = wholeWords(dictionary, text);
   add(same, Quality.otherSpelling);
   if (match === 'whole') return groups;
@@ -102,10 +107,11 @@ function groupsOf(dictionary: Dictionary, reading: Reading & { text: string }): 
   add(
     dictionary.grams.startingWith(text),
     isNumber || text.length === 1 ? Quality.numberStart : Quality.wordStart,
+    'part',
   );
   if (match === 'part' && text.length > 1) {
     const inWord = text.length < SHORTEST_IN_COMPOUND ? Quality.insideWord : Quality.insideCompound;
-    add(dictionary.grams.holding(text), isNumber ? Quality.insideNumber : inWord);
+    add(dictionary.grams.holding(text), isNumber ? Quality.insideNumber : inWord, 'part');
   }
   return groups;
 }
@@ -150,6 +156,19 @@ function splitPhrases(index: WordIndex, text: string): Phrase[] {
     phrases.push(...newPhrase(index, [first], lastWords, qualityOfLast));
   }
   return phrases;
+}
+
+/** The term with only these of its word groups. */
+export function narrowedTo(
+  words: WordIndex,
+  term: ResolvedTerm,
+  groups: WordGroup[],
+): ResolvedTerm {
+  const lists = [
+    ...groups.map(group => group.words),
+    ...term.phrases.map(({ anchors }) => anchors),
+  ];
+  return { ...term, groups, cost: lists.reduce((sum, list) => sum + postingCount(words, list), 0) };
 }
 
 /** Looks a term's readings up in the dictionary, and weighs the term by how rare it is. */

@@ -1,28 +1,24 @@
-import distance from 'damerau-levenshtein';
 import type { Dictionary } from '../store/Dictionary';
 import type { ProductIndex } from '../store/ProductIndex';
 import { countsAsWord, type ParsedQuery } from '../text/queryTerms';
+import { isSlipsApart } from '../text/slips';
 import { gather, type Matches } from './gather';
 import { hintsFor } from './hints';
-import type { ResolvedTerm, WordGroup } from './resolve';
+import { narrowedTo, type ResolvedTerm, type WordGroup } from './resolve';
 
 const NEAR_QUALITY = 0.7;
 /** As many as "dw 746 x" has. */
 const MOST_TERMS_OF_A_CODE = 3;
 
+const LONGEST_SHORT_TERM = 3;
+/** Lone letters, units and words such as "for" only help to order, and each costs a pass. */
+const MOST_LESSER_TERMS = 3;
+
 /** Long enough that one slip still points at one part, and not just at any other size. */
 const isPartNumber = (text: string): boolean =>
   /\d/.test(text) && text.length >= (/\D/.test(text) ? 4 : 5);
 
-/** One slip leaves all but two characters in the common start and end, which is quick to rule out. */
-function differsInOnePlace(one: string, other: string): boolean {
-  if (Math.abs(one.length - other.length) > 1 || one === other) return false;
-  let start = 0;
-  while (one[start] === other[start]) start++;
-  return other.endsWith(one.slice(start + 2));
-}
-
-function nearGroups(dictionary: Dictionary, text: string, onlyInSku: boolean): WordGroup[] {
+function nearGroups(dictionary: Dictionary, text: string, match: WordGroup['match']): WordGroup[] {
   if (!isPartNumber(text)) return [];
   // One slip cannot spoil both halves.
   const middle = text.length >> 1;
@@ -33,13 +29,12 @@ function nearGroups(dictionary: Dictionary, text: string, onlyInSku: boolean): W
   const words: number[] = [];
   for (const candidates of sharingHalf) {
     for (let at = 0; at < candidates.length; at++) {
+      if (Math.abs(dictionary.lengths[candidates[at]] - text.length) > 1) continue;
       const other = dictionary.texts[candidates[at]];
-      if (differsInOnePlace(text, other) && /\d/.test(other) && distance(text, other).steps === 1) {
-        words.push(candidates[at]);
-      }
+      if (isSlipsApart(text, other, 1) && /\d/.test(other)) words.push(candidates[at]);
     }
   }
-  return words.length > 0 ? [{ words, quality: NEAR_QUALITY, onlyInSku }] : [];
+  return words.length > 0 ? [{ words, quality: NEAR_QUALITY, match }] : [];
 }
 
 /** For each term, the words that are one slip from the part number that it is or belongs to. */
@@ -47,13 +42,26 @@ function nearPartNumbers(
   dictionary: Dictionary,
   { bare }: ParsedQuery,
   terms: ResolvedTerm[],
+  hasMatches: boolean,
 ): WordGroup[][] {
-  if (terms.length === 1) return [nearGroups(dictionary, bare, terms[0].term.isSize)];
-  const whole = terms.length <= MOST_TERMS_OF_A_CODE ? nearGroups(dictionary, bare, true) : [];
+  if (terms.length === 1)
+    return [nearGroups(dictionary, bare, terms[0].term.isSize ? 'partOfSku' : 'whole')];
+  const mayBeOneCode = !hasMatches && terms.length <= MOST_TERMS_OF_A_CODE;
+  const whole = mayBeOneCode ? nearGroups(dictionary, bare, 'partOfSku') : [];
   return terms.map(({ term, groups }) => {
     const isUnknown = term.kind === 'code' && groups.every(group => group.quality < NEAR_QUALITY);
-    return isUnknown ? [...whole, ...nearGroups(dictionary, term.text, false)] : whole;
+    return isUnknown ? [...whole, ...nearGroups(dictionary, term.text, 'whole')] : whole;
   });
+}
+
+/** A product is not similar for holding "bl" somewhere: a short term counts only as a whole word. */
+function asEvidence({ words }: ProductIndex, resolved: ResolvedTerm): ResolvedTerm {
+  if (resolved.term.text.length > LONGEST_SHORT_TERM) return resolved;
+  return narrowedTo(
+    words,
+    resolved,
+    resolved.groups.filter(group => group.match !== 'part'),
+  );
 }
 
 /** The products that match half of the terms, or whose part number is one slip from a typed one. */
@@ -63,16 +71,19 @@ export function gatherSimilar(
   terms: ResolvedTerm[],
   hasMatches: boolean,
 ): Matches {
-  const near = nearPartNumbers(index.words.dictionary, query, terms);
+  const near = nearPartNumbers(index.words.dictionary, query, terms, hasMatches);
   const nearOnly = gather(index, [{ ...terms[0], groups: [...new Set(near.flat())], phrases: [] }]);
   if (terms.length === 1) return nearOnly;
   const unseen = new Set(nearOnly.slots.subarray(0, nearOnly.count));
 
   const widened = terms.map((term, at) => ({ ...term, groups: [...term.groups, ...near[at]] }));
-  const words = terms.filter(({ term }) => countsAsWord(term)).length;
-  const missedWords = words > 0 ? Math.floor(words / 2) : -1;
-  const hints = hasMatches ? [] : hintsFor(index, terms);
-  const matches = gather(index, widened, { missedWords, missedWeight: 0.5 }, hints);
+  const words = widened
+    .filter(({ term }) => countsAsWord(term))
+    .map(term => asEvidence(index, term));
+  const lesser = terms.filter(({ term }) => !countsAsWord(term)).slice(0, MOST_LESSER_TERMS);
+  const tolerance = { missedWords: Math.floor(words.length / 2), missedWeight: 0.5 };
+  const hints = [...lesser, ...(hasMatches ? [] : hintsFor(index, terms))];
+  const matches = gather(index, words, tolerance, hints);
   for (let at = 0; unseen.size > 0 && at < matches.count; at++) unseen.delete(matches.slots[at]);
   for (const slot of unseen) {
     matches.slots[matches.count] = slot;

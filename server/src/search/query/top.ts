@@ -17,24 +17,27 @@ export function orderOf(index: ProductIndex, { slots, scores }: Matches): Order 
   };
 }
 
-/** Cuts the list down to its first `wanted` in the order, leaving them unsorted but for the last. */
-export function keepFirst(list: number[], wanted: number, order: Order): number[] {
+/** The list's first `wanted` in the order, unsorted. It shuffles the list. */
+export function firstOf(list: number[], wanted: number, order: Order): number[] {
   if (list.length <= wanted) return list;
   quickselect(list, wanted - 1, 0, list.length - 1, order);
-  list.length = wanted;
-  return list;
+  return list.slice(0, wanted);
 }
 
 /** The positions of the best `wanted` matches, unsorted, in one pass over them all. */
 export function bestOf({ count, scores }: Matches, wanted: number, order: Order): number[] {
   const best: number[] = [];
+  let held = 0;
   let cutoff = -1;
   let cutoffScore = -Infinity;
   for (let at = 0; at < count; at++) {
     if (scores[at] < cutoffScore || (scores[at] === cutoffScore && order(at, cutoff) > 0)) continue;
-    if (best.push(at) < 2 * wanted) continue;
-    cutoff = keepFirst(best, wanted, order)[wanted - 1];
+    best[held++] = at;
+    if (held < 2 * wanted) continue;
+    quickselect(best, wanted - 1, 0, held - 1, order);
+    held = wanted;
+    cutoff = best[wanted - 1];
     cutoffScore = scores[cutoff];
   }
-  return keepFirst(best, wanted, order);
+  return firstOf(best.slice(0, held), wanted, order);
 }

@@ -1,7 +1,7 @@
 import { meaningOf } from '../text/meaning';
 import { KEY_MARK } from '../text/units';
 import { GramTable } from './GramTable';
-import { IntLists } from './IntLists';
+import { IntLists, withRoom } from './IntLists';
 
 const LONGEST_SPELLING = 40;
 const isSpelling = (text: string): boolean =>
@@ -24,6 +24,8 @@ function hasAtMostBits(bits: number, count: number): boolean {
 export class Dictionary {
   readonly texts: string[] = [''];
   readonly grams = new GramTable(this.texts);
+  /** By word, up to 255: it rules a word out without fetching its text. */
+  lengths = new Uint8Array(0);
   private readonly ids = new Map<string, number>([['', 0]]);
   private readonly freeIds: number[] = [];
   private readonly byMeaning = new Map<string, number[]>();
@@ -46,6 +48,8 @@ export class Dictionary {
     const word = this.freeIds.pop() ?? this.texts.length;
     this.texts[word] = text;
     this.ids.set(text, word);
+    this.lengths = withRoom(this.lengths, word + 1);
+    this.lengths[word] = Math.min(text.length, 255);
     if (text.startsWith(KEY_MARK)) return word;
     this.grams.add(word);
     const meaning = meaningOf(text);

@@ -26,6 +26,7 @@ export const countsAsWord = ({ kind }: Term): boolean => kind !== 'filler' && ki
 
 /** One typed word can hold several terms. Terms are told apart by the bits of an integer. */
 const MAX_TERMS = 24;
+const MAX_PHRASES = 2;
 /** What a number is worth without the unit or the other side that was typed with it. */
 const OUT_OF_SIZE = 0.55;
 const ONE_SIDE = 0.8;
@@ -147,6 +148,14 @@ function markHead(terms: Term[]): void {
   if (head) head.isHead = true;
 }
 
+/** A phrase is the dearest reading, and a query with more part numbers than this is a pasted name. */
+function limitPhrases(terms: Term[]): void {
+  const isPhrase = ({ match }: Reading): boolean => match === 'phrase';
+  for (const term of terms.filter(each => each.readings.some(isPhrase)).slice(MAX_PHRASES)) {
+    term.readings = term.readings.filter(reading => !isPhrase(reading));
+  }
+}
+
 export interface ParsedQuery {
   typed: string;
   terms: Term[];
@@ -166,6 +175,7 @@ export function parseQuery(typed: string): ParsedQuery {
   addSizeReadings(atoms, byAtom);
   addJoinedReadings(terms);
   markHead(terms);
+  limitPhrases(terms);
   const bare = bareText(typed);
   const isShortSize = bare.length <= 4 && atoms.length === 1 && isFractional(atoms[0]);
   if (
@@ -176,5 +186,10 @@ export function parseQuery(typed: string): ParsedQuery {
   ) {
     for (const term of terms) term.readings.push({ match: 'partOfSku', text: bare, quality: 1 });
   }
-  return { typed, terms, bare, isShortSize };
+  // A word typed twice says no more than once, unless it belongs to a size.
+  const distinct = terms.filter(
+    (term, at) =>
+      term.isSize || terms.findIndex(other => !other.isSize && other.text === term.text) === at,
+  );
+  return { typed, terms: distinct, bare, isShortSize };
 }
