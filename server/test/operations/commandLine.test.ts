@@ -17,7 +17,7 @@ describe('the command line', () => {
   it('lists its commands', async () => {
     const { code, output } = await command({}, '--help');
     expect(code).toBe(0);
-    for (const name of ['serve', 'backup <file>', 'restore <file>', 'reset-link <email>']) {
+    for (const name of ['serve', 'demo', 'backup <file>', 'restore <file>', 'reset-link <email>']) {
       expect(output).toContain(name);
     }
   });

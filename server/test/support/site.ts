@@ -1,8 +1,14 @@
 import { afterAll, afterEach, vi } from 'vitest';
 import { startServer } from '../../src/server';
-import { readSettings } from '../../src/settings';
-import { Person, SETUP_TOKEN, setUpSupplier } from './people';
-import { emptyStorage } from './storage';
+import { readSettings, type Settings } from '../../src/settings';
+import { Person, setUpSupplier } from './people';
+import { addSecondServer } from './secondServer';
+import { watchDeliveries } from './settling';
+import { emptyStorage, quietSettings } from './storage';
+
+/** With TEST_SERVERS=2, calls alternate between two processes on one PostgreSQL. */
+const hasTwoServers = process.env.TEST_SERVERS === '2';
+if (hasTwoServers) watchDeliveries();
 
 const cleanUps: (() => Promise<void>)[] = [];
 
@@ -11,23 +17,32 @@ afterAll(async () => {
   for (const cleanUp of cleanUps.splice(0)) await cleanUp();
 });
 
+async function start(settings: Settings) {
+  const server = await startServer(settings);
+  // Each process counts requests for itself, so a test of that limit gets one.
+  const isPaired = hasTwoServers && settings.rateLimitPerMinute === 0;
+  const stopSecond = isPaired ? await addSecondServer(server, settings) : async () => {};
+  return { server, stop: () => stopSecond().finally(server.stop) };
+}
+
 /** A running server on an empty installation, removed after the test file. */
 export async function startEmptySite(environment: Record<string, string> = {}) {
   const storage = await emptyStorage();
-  const quiet = { PORT: '0', SETUP_TOKEN, LOG_LEVEL: 'error', RATE_LIMIT_PER_MINUTE: '0' };
-  const settings = readSettings({ ...quiet, ...storage.environment, ...environment });
+  const settings = readSettings({ ...quietSettings, ...storage.environment, ...environment });
+  let running = await start(settings);
   const serverUrl = () => site.server.url;
   const site = {
     settings,
-    server: await startServer(settings),
+    server: running.server,
     serverUrl,
     guest: new Person(serverUrl),
     async restart() {
-      await site.server.stop();
-      site.server = await startServer(settings);
+      await running.stop();
+      running = await start(settings);
+      site.server = running.server;
     },
   };
-  cleanUps.push(() => site.server.stop().finally(storage.remove));
+  cleanUps.push(() => running.stop().finally(storage.remove));
   return site;
 }
 
