@@ -9,6 +9,10 @@ export function keyOfLine(line: AskedLine): string {
   return 'product' in line ? line.product.id : `text:${line.freeText}`;
 }
 
+export function packSizeOf(line: AskedLine): number {
+  return 'product' in line ? line.product.packSize : 1;
+}
+
 export interface RfqDraft {
   lines: AskedLine[];
   neededBy: Day | null;

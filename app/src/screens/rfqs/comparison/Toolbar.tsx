@@ -1,0 +1,117 @@
+import { type Quote, type QuoteSort, quoteSorts } from '@b2b/domain';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '../../../components/Button';
+import { CheckRow } from '../../../components/CheckRow';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { Sheet } from '../../../components/Sheet';
+import { nameOf, useWording } from '../wording';
+
+export interface Arrangement {
+  sort: QuoteSort;
+  /** Those left out are listed, so that a new quote is always shown. */
+  hiddenIds: string[];
+  differencesOnly: boolean;
+  biggestGapsFirst: boolean;
+}
+
+interface ToolbarProps {
+  /** All of them, in the order of the matrix. */
+  quotes: Quote[];
+  arrangement: Arrangement;
+  onChange: (changes: Partial<Arrangement>) => void;
+  addQuote?: ButtonProps;
+}
+
+export function Toolbar({
+  quotes,
+  arrangement,
+  onChange,
+  addQuote,
+}: ToolbarProps): ReactElement | null {
+  const { t, format } = useWording();
+  const [sheet, setSheet] = useState<'sort' | 'choose'>();
+  const close = (): void => setSheet(undefined);
+  const { sort, hiddenIds } = arrangement;
+  const shown = quotes.length - hiddenIds.length;
+  if (quotes.length < 2)
+    return addQuote ? <Button compact className="mx-2 self-start" {...addQuote} /> : null;
+
+  return (
+    <>
+      <ChipRow className="-my-1" contentClassName="px-2">
+        {addQuote && <Button compact {...addQuote} />}
+        <Chip
+          icon="swap-vertical"
+          label={t(`quotes.sorts.${sort}`)}
+          aria-label={`${t('quotes.sortBy')}: ${t(`quotes.sorts.${sort}`)}`}
+          onPress={() => setSheet('sort')}
+        />
+        {(['biggestGapsFirst', 'differencesOnly'] as const).map(option => (
+          <Chip
+            key={option}
+            label={t(`quotes.${option}`)}
+            selected={arrangement[option] && shown > 1}
+            disabled={shown < 2}
+            onPress={() => onChange({ [option]: !arrangement[option] })}
+          />
+        ))}
+        <Chip
+          label={
+            hiddenIds.length > 0
+              ? t('quotes.chosen', { shown, all: quotes.length })
+              : t('quotes.choose')
+          }
+          selected={hiddenIds.length > 0 || undefined}
+          onPress={() => setSheet('choose')}
+        />
+      </ChipRow>
+      <Sheet visible={sheet === 'sort'} title={t('quotes.sortBy')} onClose={close}>
+        <View role="radiogroup" aria-label={t('quotes.sortBy')}>
+          {quoteSorts.map(option => (
+            <CheckRow
+              key={option}
+              role="radio"
+              label={t(`quotes.sorts.${option}`)}
+              checked={option === sort}
+              onChange={() => {
+                onChange({ sort: option });
+                close();
+              }}
+            />
+          ))}
+        </View>
+      </Sheet>
+      <Sheet
+        visible={sheet === 'choose'}
+        title={t('quotes.choose')}
+        action={{ label: t('common.all'), onPress: () => onChange({ hiddenIds: [] }) }}
+        onClose={close}
+      >
+        <View>
+          {quotes.map(quote => {
+            const isShown = !hiddenIds.includes(quote.id);
+            return (
+              <CheckRow
+                key={quote.id}
+                label={nameOf(quote)}
+                detail={quote.state === 'offered' ? undefined : t(`quotes.states.${quote.state}`)}
+                trailing={format.money(quote.total)}
+                checked={isShown}
+                disabled={isShown && shown === 1}
+                onChange={show =>
+                  onChange({
+                    hiddenIds: show
+                      ? hiddenIds.filter(id => id !== quote.id)
+                      : [...hiddenIds, quote.id],
+                  })
+                }
+              />
+            );
+          })}
+        </View>
+      </Sheet>
+    </>
+  );
+}
