@@ -48,9 +48,7 @@ function OpenPicker({
     const unseen = results.reply.total - results.firstSimilar;
     return (
       <View className="gap-2.5">
-        <View>
-          <ResultCount results={results} />
-        </View>
+        <ResultCount results={results} />
         {rows.map((item, index) => (
           <View key={item.id}>
             {index === results.firstSimilar && <SimilarHeading />}

@@ -1,6 +1,7 @@
 import type { Endpoints, FoundItem, RequestOf, SearchReply } from '@b2b/domain';
 import { useEffect, useMemo, useState } from 'react';
 import type { PagedResult } from '../components/PagedList';
+import { hasCode } from '../services/apiError';
 import { useSearchProductsInfiniteQuery } from '../services/productApi';
 import { usePaced } from './usePaced';
 
@@ -26,7 +27,7 @@ export interface SearchResults {
 export interface ProductSearch {
   query: PagedResult<FoundItem>;
   params: SearchParams;
-  /** Stays while the next reply is on its way. */
+  /** Stays while the next reply is on its way, and offline. */
   results: SearchResults | undefined;
   /** Why the latest request has no reply. */
   failure: unknown;
@@ -81,10 +82,11 @@ export function useProductSearch(text: string, narrowing?: SearchParams): Produc
   const [last, setLast] = useState(current);
   if (current && current !== last) setLast(current);
   const failure = current || query.isFetching ? undefined : query.error;
+  const stays = !failure || hasCode(failure, 'offline');
   return {
     query,
     params,
-    results: current ?? last,
+    results: stays ? (current ?? last) : undefined,
     failure,
     slow: useLasting(!current && !failure),
   };

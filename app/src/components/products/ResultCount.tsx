@@ -1,6 +1,7 @@
 import { foldText } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { SearchResults } from '../../hooks/useProductSearch';
 import { Text } from '../Text';
 
@@ -12,7 +13,7 @@ export function ResultCount({ results }: { results: SearchResults }): ReactEleme
   const isCorrected = (word: string): boolean =>
     reply.correctedQuery !== null && !typed.includes(foldText(word));
   return (
-    <>
+    <View testID="result-count" className="shrink grow">
       <Text role="status" aria-live="polite" variant="caption" numberOfLines={2}>
         {t(words ? 'search.resultsFor' : 'search.products', { count: reply.total })}
         {words.match(/\S+/g)?.map((word, index) => (
@@ -26,6 +27,6 @@ export function ResultCount({ results }: { results: SearchResults }): ReactEleme
           {t('search.correctedFrom', { typed: params.q })}
         </Text>
       )}
-    </>
+    </View>
   );
 }

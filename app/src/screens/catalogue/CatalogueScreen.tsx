@@ -2,7 +2,7 @@ import { type FoundItem, limits } from '@b2b/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type FlatList, View } from 'react-native';
+import { type FlatList, Keyboard, type TextInput, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { SearchBox } from '../../components/SearchBox';
 import { useMember } from '../../context/MemberContext';
@@ -17,6 +17,7 @@ import { CartPill } from './components/search/CartPill';
 import { RecentSearches } from './components/search/RecentSearches';
 import { ResultList } from './components/search/ResultList';
 import { ResultsBar } from './components/search/ResultsBar';
+import { useTypeAnywhere } from './useTypeAnywhere';
 
 function useNarrowing(): SearchParams {
   const filters = useAppSelector(state => state.search.filters);
@@ -38,8 +39,11 @@ export function CatalogueScreen(): ReactElement {
   const navigation = useNavigation();
   const isStaff = useMember().role === 'staff';
   const text = useAppSelector(state => state.search.text);
+  const showsRecent = useAppSelector(state => text === '' && state.search.recent.length > 0);
   const search = useProductSearch(text, useNarrowing());
   const list = useRef<FlatList<FoundItem>>(null);
+  const box = useRef<TextInput>(null);
+  useTypeAnywhere(box);
 
   const remember = useCallback(
     () => dispatch((_, getState) => void dispatch(searchUsed(queryOf(getState().search.text)))),
@@ -48,6 +52,7 @@ export function CatalogueScreen(): ReactElement {
   const open = useCallback(
     ({ id }: FoundItem) => {
       remember();
+      if (Keyboard.isVisible()) Keyboard.dismiss();
       navigation.navigate('Product', { id });
     },
     [navigation, remember],
@@ -71,6 +76,7 @@ export function CatalogueScreen(): ReactElement {
       )}
       <View className="flex-row gap-2 px-4 pb-1 pt-3">
         <SearchBox
+          ref={box}
           aria-label={t('search.label')}
           placeholder={t('search.placeholder')}
           maxLength={limits.queryLength}
@@ -93,7 +99,7 @@ export function CatalogueScreen(): ReactElement {
         ref={list}
         search={search}
         activeId={keys.activeId}
-        header={text === '' ? <RecentSearches /> : null}
+        header={showsRecent ? <RecentSearches /> : null}
         onOpen={open}
         onAdd={remember}
       />

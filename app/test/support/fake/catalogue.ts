@@ -1,4 +1,4 @@
-import type { Product, Profile } from '@b2b/domain';
+import { parsePastedList, type Product, type Profile, skuKeyOf } from '@b2b/domain';
 import type { FakeAccounts } from './accounts';
 import { byId, type Handlers, newId, pageOf } from './handlers';
 
@@ -46,6 +46,22 @@ export function fakeCatalogue({ members }: FakeAccounts) {
   const handlers: Handlers = {
     listCategories: () => ({ items: [] }),
     getProduct: ({ member, params }) => byId(pricedFor(member), params.id),
+    lookUpProducts: ({ member, body }) => {
+      const items = pricedFor(member).map(product => ({ ...product, bought: false }));
+      const lines = parsePastedList(body.text).map(({ text, readings: [{ sku, qty }] }) => {
+        const product = items.find(item => item.sku === sku) ?? null;
+        const candidates = product ? [] : items.filter(item => item.sku.startsWith(sku));
+        const qtyGiven = qty !== undefined;
+        return {
+          text,
+          qty: qtyGiven ? qty : (product?.packSize ?? 1),
+          qtyGiven,
+          product,
+          candidates,
+        };
+      });
+      return { lines };
+    },
     searchProducts: ({ member, query }) => {
       const found = pricedFor(member)
         .filter(({ sku, name }) => `${sku} ${name}`.toLowerCase().includes(query.q.toLowerCase()))
@@ -54,7 +70,7 @@ export function fakeCatalogue({ members }: FakeAccounts) {
         ...pageOf(found, query),
         correctedQuery: null,
         similar: [],
-        exactSkuId: null,
+        exactSkuId: found.find(({ sku }) => skuKeyOf(sku) === skuKeyOf(query.q))?.id ?? null,
         filtersHideMatches: false,
         facets: { brands: [], categories: [] },
       };

@@ -38,6 +38,7 @@ export const LineCard = memo(function LineCard({ line, onSearch }: LineCardProps
   const packSize = product?.packSize ?? 1;
   const problem = qtyProblemOf(line);
   const ready = isReady(line);
+  const searchLabel = t(product ? 'pastedList.change' : 'pastedList.searchFor');
   const setQty = (qty: number): void => void dispatch(lineQtySet({ number, qty }));
   const choose = (chosen: FoundItem): void =>
     void dispatch(lineProductChosen({ number, product: chosen }));
@@ -70,7 +71,8 @@ export const LineCard = memo(function LineCard({ line, onSearch }: LineCardProps
           variant="quiet"
           compact
           icon="magnify"
-          label={t(product ? 'pastedList.change' : 'pastedList.searchFor')}
+          label={searchLabel}
+          aria-label={t('pastedList.inLine', { action: searchLabel, number })}
           onPress={() => onSearch(line)}
           className="-ml-2 mr-auto gap-1"
         />

@@ -8,11 +8,10 @@ import { Text } from '../../../../components/Text';
 import { recentForgotten, searchTyped } from '../../../../features/search';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 
-export function RecentSearches(): ReactElement | null {
+export function RecentSearches(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const recent = useAppSelector(state => state.search.recent);
-  if (recent.length === 0) return null;
   return (
     <View>
       <Text variant="label">{t('search.recent')}</Text>

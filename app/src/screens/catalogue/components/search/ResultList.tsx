@@ -8,7 +8,6 @@ import { SimilarHeading } from '../../../../components/products/SimilarHeading';
 import { SkeletonList } from '../../../../components/SkeletonList';
 import type { ProductSearch } from '../../../../hooks/useProductSearch';
 import { useSelection } from '../../../../navigation/pane';
-import { hasCode } from '../../../../services/apiError';
 import { NoMatch } from './NoMatch';
 import { ResultRow } from './ResultRow';
 
@@ -35,7 +34,6 @@ export function ResultList({
   const { t } = useTranslation();
   const openId = useSelection().id;
   const [width, setWidth] = useState(Infinity);
-  const keptOffline = results !== undefined && hasCode(failure, 'offline');
   const data = useMemo(() => results && { pages: [{ items: results.rows }] }, [results]);
   const onlySimilar = results?.firstSimilar === 0 && results.rows.length > 0;
 
@@ -46,14 +44,14 @@ export function ResultList({
 
   return (
     <View className="flex-1" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      {keptOffline && (
+      {results && failure !== undefined && (
         <Notice tone="warning" className="mx-4 mb-2">
           {t('search.offline')}
         </Notice>
       )}
       <PagedList
         ref={ref}
-        query={{ ...query, currentData: failure && !keptOffline ? undefined : data }}
+        query={{ ...query, currentData: data }}
         skeleton={<SkeletonList withImage className="p-0" />}
         empty={results ? <NoMatch results={results} /> : <View />}
         ListHeaderComponent={onlySimilar ? <NoMatch results={results} /> : header}

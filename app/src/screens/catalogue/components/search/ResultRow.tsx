@@ -46,7 +46,10 @@ export const ResultRow = memo(function ResultRow({
       onAdd();
     };
     const label = t('product.addNamed', { name: item.name });
-    const button = <IconButton variant="tinted" icon="plus" label={label} onPress={add} />;
+    // The key ends a press that began on the product which stood here before.
+    const button = (
+      <IconButton key={item.id} variant="tinted" icon="plus" label={label} onPress={add} />
+    );
     return <ProductCard {...card} corner={button} cornerWidth={BUTTON_WIDTH} />;
   }
 

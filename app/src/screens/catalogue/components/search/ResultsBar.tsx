@@ -55,9 +55,7 @@ export const ResultsBar = memo(function ResultsBar({
 }): ReactElement {
   return (
     <View className="min-h-11 flex-row items-center gap-2 pl-4 pr-2">
-      <View className="flex-1">
-        <ResultCount results={results} />
-      </View>
+      <ResultCount results={results} />
       {results.reply.total > 0 && <SortButton />}
     </View>
   );

@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import { fill, pass, press, renderApp } from '../support/renderApp';
+
+async function paste(text: string) {
+  const app = await renderApp({ as: 'buyer', at: 'catalogue/list' });
+  await fill('SKUs and quantities', text);
+  await press('Find products');
+  return app;
+}
+
+test('only ready lines go to the cart, once, and the others stay', async () => {
+  const { server } = await paste('AB-100; 3\nGL-6; 7\nGL-6; many\nZZ-9; 2');
+  expect(await screen.findByText('The quantity could not be read.')).toBeOnTheScreen();
+  await press('Round up to packs (1)');
+
+  server.losesReplyOf.add('addCartLines');
+  await press('Add to cart (2)');
+  expect(screen.getAllByTestId('list-line')).toHaveLength(4);
+  await pass(3000);
+  await press('Add to cart (2)');
+  expect([...server.cart.quantities.values()]).toEqual([3, 12]);
+  expect(screen.getAllByText(/^Line \d$/).map(line => line.props.children)).toEqual([
+    'Line 3',
+    'Line 4',
+  ]);
+});
+
+test('a lone candidate still has to be chosen, and brings its pack size', async () => {
+  await paste('GL');
+  expect(await screen.findByRole('button', { name: 'Add to cart (0)' })).toBeDisabled();
+  await press(/Nitrile glove/);
+  expect(screen.getByLabelText('Quantity in line 1')).toHaveDisplayValue('6');
+  expect(screen.getByRole('button', { name: 'Add to cart (1)' })).toBeEnabled();
+});
+
+test('an unknown line can be searched for, or asked for as free text', async () => {
+  const { store } = await paste('glove; 12\nZZ-9; 2');
+  await press('Search: line 1');
+  await pass(100);
+  await press(/Nitrile glove/);
+  await press('Request quote (2)');
+  expect(store.getState().rfqDraft.lines).toMatchObject([
+    { product: { sku: 'GL-6' }, qty: 12 },
+    { freeText: 'ZZ-9; 2', qty: 2 },
+  ]);
+});
+
+test('a list past the limit is not sent', async () => {
+  const { server } = await paste('AB-100; 1\n'.repeat(501));
+  expect(screen.getByText(/more than 500 lines/)).toBeOnTheScreen();
+  expect(server.requestsTo('lookUpProducts')).toEqual([]);
+});
