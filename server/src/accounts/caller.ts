@@ -30,7 +30,8 @@ const selectCaller = prepared(({ query }, args: { hash: string; now: string }) =
     .selectFrom('tokens')
     .innerJoin('members', 'members.id', 'tokens.memberId')
     .innerJoin('companies', 'companies.id', 'members.companyId')
-    .crossJoin('installation')
+    // A cross join would make PostgreSQL plan for hundreds of installations.
+    .innerJoin('installation', join => join.on('installation.id', '=', 1))
     .select([
       'members.id',
       'companyId',
