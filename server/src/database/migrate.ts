@@ -1,12 +1,7 @@
 import { DEFAULT_MIGRATION_LOCK_TABLE, DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
 import { StartupError } from '../settings';
-import { firstRelease } from './migrations/001-first-release';
+import { migrations } from './migrations';
 import type { Queryable } from './types';
-
-/** In order. A schema's version is the name of its last migration. */
-const migrations: Record<string, (db: Queryable) => Promise<void>> = {
-  '001-first-release': firstRelease,
-};
 
 export const LATEST_VERSION = Object.keys(migrations).at(-1) as string;
 export const MIGRATION_TABLES = [DEFAULT_MIGRATION_TABLE, DEFAULT_MIGRATION_LOCK_TABLE];

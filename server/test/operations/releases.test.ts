@@ -1,17 +1,12 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { version } from '../../../package.json';
 import { supplierForm } from '../support/people';
 import { about } from '../support/rfqs';
 import { command } from './support/commands';
 import { availableKinds, emptyDatabase, type Environment, visit } from './support/databases';
+import { backupOf, releases, unpackDatabase } from './support/fixtures';
 import { AWKWARD_TEXT } from './support/sampleBusiness';
 import { serveOn } from './support/serving';
-
-const fixtures = join(import.meta.dirname, 'fixtures');
-const releases = readdirSync(fixtures);
 
 const schemaOf = (environment: Environment) =>
   visit(environment, ({ query }) => query.introspection.getTables());
@@ -41,8 +36,7 @@ it('has a fixture of this release', () => {
 describe.each(releases)('release %s', release => {
   it('has a database that opens, with the tables of a new one', async () => {
     const [environment, fresh] = [await emptyDatabase(), await emptyDatabase()];
-    const stored = gunzipSync(readFileSync(join(fixtures, release, 'ordering.sqlite.gz')));
-    writeFileSync(join(environment.DATA_DIR, 'ordering.sqlite'), stored);
+    unpackDatabase(release, environment);
     await expectSampleBusiness(environment);
     await serveOn(fresh);
     expect(await schemaOf(environment)).toEqual(await schemaOf(fresh));
@@ -50,7 +44,7 @@ describe.each(releases)('release %s', release => {
 
   it.each(availableKinds)('has a backup that restores into %s', async kind => {
     const environment = await emptyDatabase(kind);
-    const outcome = await command(environment, 'restore', join(fixtures, release, 'backup.gz'));
+    const outcome = await command(environment, 'restore', backupOf(release));
     expect(outcome).toMatchObject({ code: 0, errors: '' });
     await expectSampleBusiness(environment);
   });
