@@ -1,13 +1,6 @@
-import type { Page } from '@playwright/test';
 import { PASSWORD, SETUP_TOKEN } from '../server/test/support/people';
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, field, seen, tab } from './support/screen';
-
-async function signIn(page: Page, email: string, password = PASSWORD) {
-  await field(page, 'E-mail').fill(email);
-  await field(page, 'Password').fill(password);
-  await field(page, 'Password').press('Enter');
-}
+import { button, expectAccessible, field, seen, signIn, tab } from './support/screen';
 
 test('an empty installation is set up through its link, once', async ({ page }) => {
   await page.goto('/');

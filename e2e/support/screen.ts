@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
+import { PASSWORD } from '../../server/test/support/people';
 
 /** Screens behind the open one stay in the page, so text is looked for among what can be seen. */
 export function seen(page: Page, text: string | RegExp) {
@@ -17,6 +18,12 @@ export function button(page: Page, name: string | RegExp) {
 /** Its name ends in its badge's number, if it has one: "Cart (2)". */
 export function tab(page: Page, name: string | RegExp) {
   return page.getByRole('tab', { name });
+}
+
+export async function signIn(page: Page, email: string, password = PASSWORD) {
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(password);
+  await field(page, 'Password').press('Enter');
 }
 
 /** Runs axe in both themes, and leaves a screenshot of each in the test's output folder. */

@@ -1,4 +1,11 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -123,11 +130,16 @@ function Panel({
   );
 }
 
-/** Slides up on a phone and is a centred dialog on a tablet. */
-export function Sheet(props: SheetProps): ReactElement | null {
-  if (!props.visible) {
-    return null;
-  }
+/** Lets a sheet tell the one that it was opened from that it covers it. */
+const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
+
+function OpenSheet(props: SheetProps): ReactElement {
+  const [covered, setCovered] = useState(false);
+  const cover = useContext(CoverContext);
+  useEffect(() => {
+    cover?.(true);
+    return () => cover?.(false);
+  }, [cover]);
   return (
     <Modal
       transparent
@@ -135,16 +147,25 @@ export function Sheet(props: SheetProps): ReactElement | null {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={props.title}
+      // Only a browser leaves a covered modal within reach of a screen reader.
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={() => props.onClose()}
     >
       <ThemeScope>
         <GestureHandlerRootView style={styles.fill}>
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <Panel {...props} />
+            <CoverContext value={setCovered}>
+              <Panel {...props} />
+            </CoverContext>
           </KeyboardAvoidingView>
           <ToastOutlet />
         </GestureHandlerRootView>
       </ThemeScope>
     </Modal>
   );
+}
+
+/** Slides up on a phone and is a centred dialog on a tablet. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return props.visible ? <OpenSheet {...props} /> : null;
 }

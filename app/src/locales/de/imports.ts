@@ -46,6 +46,7 @@ export const imports: typeof english = {
   checking: 'Zeilen werden geprüft …',
   saving: 'Zeilen werden gespeichert …',
   ready: 'Bereit zum Import',
+  start: 'Import starten',
   counts:
     '{{created, integer}} neu, {{changed, integer}} geändert, {{unchanged, integer}} unverändert',
   finished: 'Import abgeschlossen',
@@ -73,7 +74,7 @@ export const imports: typeof english = {
     nothing_to_import: 'Außer der Artikelnummer wurde keine Spalte erkannt. Wählen Sie die Spalten',
     number: 'Muss eine Zahl sein',
     ambiguous_number:
-      'Kann {{first}} oder {{second}} bedeuten. Schreiben Sie es wie 1234 oder 1,2340',
+      'Kann {{first}} oder {{second}} bedeuten. Lassen Sie das Tausenderzeichen weg oder ergänzen Sie eine Nachkomma-0',
     ambiguous_date: 'Kann {{first}} oder {{second}} bedeuten. Schreiben Sie es als JJJJ-MM-TT',
     vat_fraction:
       'Sieht wie ein Bruchteil aus. Schreiben Sie 19 für 19 %, oder ergänzen Sie das %-Zeichen',

@@ -46,6 +46,7 @@ export const imports = {
   checking: 'Checking the rows…',
   saving: 'Saving the rows…',
   ready: 'Ready to import',
+  start: 'Start import',
   counts:
     '{{created, integer}} new, {{changed, integer}} changed, {{unchanged, integer}} unchanged',
   finished: 'Import finished',

@@ -91,7 +91,7 @@ export function ImportSheet({ subject, send, onClose }: ImportSheetProps): React
           <ImportProgress {...progress} />
         ) : (
           <Button
-            label={t('catalogueAdmin.import')}
+            label={t('imports.start')}
             disabled={!isReady || !online}
             onPress={() => save(source)}
           />

@@ -8,7 +8,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { spellValue } from './spellValue';
 
 const ROW_NUMBER = 'w-14 px-2.5 py-1.5';
-const CELL = 'w-36 px-2.5 py-1.5';
+const CELL = 'w-32 px-2.5 py-1.5';
 /** A file can have any number of headers. Those that are imported always show. */
 const OTHER_HEADERS_SHOWN = 30;
 

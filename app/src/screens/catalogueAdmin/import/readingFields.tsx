@@ -47,7 +47,7 @@ export function ColumnFields({
   return (
     <>
       <SectionTitle title={t('imports.mapping')} />
-      <View className="flex-row flex-wrap justify-between gap-y-3">
+      <View className="flex-row flex-wrap gap-3">
         {(Object.keys(mapping) as ImportColumn[]).map(column => (
           <SelectField
             key={column}
@@ -58,7 +58,7 @@ export function ColumnFields({
             onChange={header =>
               onChange({ ...source, columns: { ...source.columns, [column]: header || null } })
             }
-            className="w-[48%]"
+            className="grow basis-[220px]"
           />
         ))}
       </View>

@@ -9,6 +9,7 @@ import { QueryView } from '../../../components/QueryView';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useOnline } from '../../../hooks/useOnline';
 import { useListInvitesQuery, useRevokeInviteMutation } from '../../../services/teamApi';
 import { RightsBadges } from './RightsBadges';
 
@@ -49,12 +50,14 @@ function InviteCard({ invite }: { invite: Invite }): ReactElement {
 }
 
 /** The invites that nobody has used. Draws nothing while there are none. */
-export function InviteList({ companyId }: { companyId: string }): ReactElement {
+export function InviteList({ companyId }: { companyId: string }): ReactElement | null {
   const { t } = useTranslation();
   const invites = useListInvitesQuery(
     { query: { companyId } },
     { refetchOnMountOrArgChange: true },
   );
+  // The members above already say that they are not available offline.
+  if (!useOnline() && !invites.currentData) return null;
   return (
     <QueryView query={invites} skeleton={null}>
       {({ items }) =>
