@@ -37,6 +37,7 @@ export const rfqs: typeof english = {
   acceptedBy: 'Angenommen von',
   closedBy: 'Geschlossen von',
   order: 'Auftrag',
+  openOrder: 'Zum Auftrag',
   reason: 'Grund',
   optionalReason: 'Grund (optional)',
   items: 'Positionen',

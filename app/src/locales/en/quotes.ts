@@ -32,7 +32,6 @@ export const quotes = {
     inTime: 'in time',
     afterNeeded_one: '{{count, integer}} day after you need it',
     afterNeeded_other: '{{count, integer}} days after you need it',
-    openOrder: 'Open order',
   },
   sortBy: 'Sort quotes by',
   sorts: {
@@ -98,6 +97,7 @@ export const quotes = {
   gap: 'Gap',
   line: 'Line {{number}}',
   quantity: 'Qty {{qty, integer}}',
+  ordered: 'Ordered',
   sku: 'SKU',
   openProduct: 'Open product',
   page: '{{range}} of {{all}}',
@@ -138,8 +138,8 @@ export const quotes = {
   withdrawn: '{{number}} withdrawn',
   form: {
     title: 'New quote',
-    fromOwnPrices: "Starts from the customer's own prices",
-    emptyIsUnquoted: 'An empty price leaves its line unquoted',
+    fromOwnPrices: "Starts from the customer's own prices.",
+    emptyIsUnquoted: 'An empty price leaves its line unquoted.',
     price: 'Price',
     percent: 'Percentage',
     revises: 'This revision replaces {{quote}}, which is withdrawn when you send it.',

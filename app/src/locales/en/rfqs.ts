@@ -35,6 +35,7 @@ export const rfqs = {
   acceptedBy: 'Accepted by',
   closedBy: 'Closed by',
   order: 'Order',
+  openOrder: 'Open order',
   reason: 'Reason',
   optionalReason: 'Reason (optional)',
   items: 'Items',

@@ -1,78 +1,62 @@
 import { limits, mayClose, type Rfq, takesQuotes } from '@b2b/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Sheet } from '../../components/Sheet';
-import { useOnline } from '../../hooks/useOnline';
+import { useMember } from '../../context/MemberContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
-import { useCloseRfqMutation } from '../../services/rfqApi';
+import { useOpen } from '../../navigation/useOpen';
 import { Comparison } from './comparison/Comparison';
 import { AskedItems } from './components/AskedItems';
-import { ReasonSheet } from './components/ReasonSheet';
+import { CloseRfqButton } from './components/CloseRfqButton';
 import { RfqFacts } from './components/RfqFacts';
 import { useRfq } from './useRfq';
-import { useWording } from './wording';
 
 export function RfqScreen({ route: { params } }: ScreenProps<'Rfq'>): ReactElement {
-  const { t, isStaff } = useWording();
+  const { t } = useTranslation();
+  const member = useMember();
   const navigation = useNavigation();
-  const online = useOnline();
+  const open = useOpen();
   const query = useRfq(params.id);
-  const [closeRfq] = useCloseRfqMutation();
-  const [sheet, setSheet] = useState<'details' | 'close'>();
-  const closeSheet = (): void => setSheet(undefined);
+  const [showsDetails, setShowsDetails] = useState(false);
+  const showDetails = (): void => setShowsDetails(true);
+  const hideDetails = (): void => setShowsDetails(false);
+
+  function nextStepOf({ id, state, quotes, order }: Rfq): ButtonProps | undefined {
+    if (order && (member.role !== 'buyer' || order.placedBy === member.id)) {
+      return {
+        icon: 'truck-outline',
+        label: t('rfqs.openOrder'),
+        onPress: () => open.order(order.id),
+      };
+    }
+    if (member.role === 'staff' && takesQuotes(state) && quotes.length < limits.quotesPerRfq) {
+      return {
+        icon: 'plus',
+        label: t('quotes.add'),
+        onPress: () => navigation.navigate('NewQuote', { id }),
+      };
+    }
+    return undefined;
+  }
 
   function content(rfq: Rfq): ReactElement {
-    const takesQuote = isStaff && takesQuotes(rfq.state) && rfq.quotes.length < limits.quotesPerRfq;
-    const addQuote: ButtonProps | undefined = takesQuote
-      ? {
-          icon: 'plus',
-          label: t('quotes.add'),
-          onPress: () => navigation.navigate('NewQuote', { id: rfq.id }),
-        }
-      : undefined;
-    const closeButton = mayClose(rfq) && (
-      <Button
-        danger
-        variant="outlined"
-        label={t('rfqs.close')}
-        disabled={!online}
-        onPress={() => setSheet('close')}
-      />
-    );
+    const action = nextStepOf(rfq);
+    const closeButton = mayClose(rfq) && <CloseRfqButton rfq={rfq} onClosed={hideDetails} />;
     return (
       <>
         {rfq.quotes.length > 0 ? (
-          <Comparison
-            key={rfq.id}
-            rfq={rfq}
-            addQuote={addQuote}
-            onShowDetails={() => setSheet('details')}
-          />
+          <Comparison key={rfq.id} rfq={rfq} action={action} onShowDetails={showDetails} />
         ) : (
-          <AskedItems rfq={rfq} footer={addQuote ? <Button {...addQuote} /> : closeButton} />
+          <AskedItems rfq={rfq} footer={action ? <Button {...action} /> : closeButton} />
         )}
-        <Sheet
-          visible={sheet === 'details'}
-          title={rfq.number}
-          onClose={closeSheet}
-          footer={closeButton}
-        >
+        <Sheet visible={showsDetails} title={rfq.number} onClose={hideDetails} footer={closeButton}>
           <RfqFacts rfq={rfq} />
         </Sheet>
-        {sheet === 'close' && (
-          <ReasonSheet
-            title={t('rfqs.close')}
-            consequence={t('rfqs.closeHint')}
-            confirmLabel={t('rfqs.close')}
-            doneMessage={t('rfqs.closed', { number: rfq.number })}
-            send={body => closeRfq({ params: { id: rfq.id }, body }).unwrap()}
-            onClose={closeSheet}
-          />
-        )}
       </>
     );
   }
@@ -86,7 +70,7 @@ export function RfqScreen({ route: { params } }: ScreenProps<'Rfq'>): ReactEleme
             tone="inverse"
             icon="information-outline"
             label={t('rfqs.details')}
-            onPress={() => setSheet('details')}
+            onPress={showDetails}
           />
         )
       }

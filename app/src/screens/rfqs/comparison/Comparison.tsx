@@ -18,11 +18,12 @@ type OpenSheet = { accept?: string; quote?: string; line?: number };
 
 interface ComparisonProps {
   rfq: Rfq;
-  addQuote?: ButtonProps;
+  /** What to do next with the RFQ as a whole. */
+  action?: ButtonProps;
   onShowDetails: () => void;
 }
 
-export function Comparison({ rfq, addQuote, onShowDetails }: ComparisonProps): ReactElement {
+export function Comparison({ rfq, action, onShowDetails }: ComparisonProps): ReactElement {
   const { t, format, isStaff } = useWording();
   const wide = useIsWide();
   const [sheet, setSheet] = useState<OpenSheet>({});
@@ -80,7 +81,7 @@ export function Comparison({ rfq, addQuote, onShowDetails }: ComparisonProps): R
       <Verdict rfq={rfq} className="mx-2" />
       <Toolbar
         quotes={sorted}
-        {...{ arrangement, addQuote }}
+        {...{ arrangement, action }}
         onChange={changes => setArrangement({ ...arrangement, ...changes })}
       />
       <Matrix

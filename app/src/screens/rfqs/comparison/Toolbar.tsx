@@ -21,14 +21,15 @@ interface ToolbarProps {
   quotes: Quote[];
   arrangement: Arrangement;
   onChange: (changes: Partial<Arrangement>) => void;
-  addQuote?: ButtonProps;
+  /** What to do next with the RFQ as a whole. */
+  action?: ButtonProps;
 }
 
 export function Toolbar({
   quotes,
   arrangement,
   onChange,
-  addQuote,
+  action,
 }: ToolbarProps): ReactElement | null {
   const { t, format } = useWording();
   const [sheet, setSheet] = useState<'sort' | 'choose'>();
@@ -36,12 +37,12 @@ export function Toolbar({
   const { sort, hiddenIds } = arrangement;
   const shown = quotes.length - hiddenIds.length;
   if (quotes.length < 2)
-    return addQuote ? <Button compact className="mx-2 self-start" {...addQuote} /> : null;
+    return action ? <Button compact className="mx-2 self-start" {...action} /> : null;
 
   return (
     <>
       <ChipRow className="-my-1" contentClassName="px-2">
-        {addQuote && <Button compact {...addQuote} />}
+        {action && <Button compact className="my-0.5" {...action} />}
         <Chip
           icon="swap-vertical"
           label={t(`quotes.sorts.${sort}`)}

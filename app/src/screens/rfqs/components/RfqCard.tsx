@@ -42,7 +42,9 @@ export function RfqCard({ rfq, ...card }: RfqCardProps): ReactElement {
           {rfq.firstItem}
         </Text>
         {lineCount > 1 && (
-          <Text variant="caption">{t('rfqs.andMore', { count: lineCount - 1 })}</Text>
+          <Text variant="caption" className="shrink-0">
+            {t('rfqs.andMore', { count: lineCount - 1 })}
+          </Text>
         )}
       </View>
       <Text variant="caption">{dotted(quotes, progressOf(rfq, wording))}</Text>

@@ -94,6 +94,7 @@ const Item = memo(function ItemView({
   return (
     <ItemCell
       {...cell}
+      className="pt-1.5"
       aria-label={dotted(line.name, quantityOf(line, wording), ...knownPricesOf(line, wording))}
       onPress={() => onOpenLine(row.rfqLineIndex)}
     >

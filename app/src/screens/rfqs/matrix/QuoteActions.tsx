@@ -38,6 +38,9 @@ export const QuoteActions = memo(function QuoteActionsView({
       };
     }
     const isAgain = quote.state === 'accepted';
+    if (isAgain && rfq.order) {
+      return { label: t('quotes.ordered'), disabled: true, onPress: () => onOpenQuote(quote) };
+    }
     return {
       label: t(isAgain ? 'quotes.accept.again' : 'quotes.accept.button'),
       'aria-label': t(isAgain ? 'quotes.accept.againQuote' : 'quotes.accept.quote', {

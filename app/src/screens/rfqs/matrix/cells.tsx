@@ -39,7 +39,7 @@ export function QuoteCell({ quote, geometry, className, ...view }: QuoteCellProp
 
 interface ItemCellProps extends Pick<
   ViewProps,
-  'children' | 'role' | 'aria-label' | 'aria-expanded'
+  'children' | 'className' | 'role' | 'aria-label' | 'aria-expanded'
 > {
   geometry: Geometry;
   isStriped?: boolean;
@@ -51,10 +51,11 @@ export function ItemCell({
   geometry,
   isStriped,
   role = 'rowheader',
+  className = 'justify-center',
   onPress,
   ...content
 }: ItemCellProps): ReactElement {
-  const look = `grow justify-center px-2 ${isStriped ? 'bg-raised/40' : 'bg-transparent'}`;
+  const look = `grow px-2 ${className} ${isStriped ? 'bg-raised/40' : 'bg-transparent'}`;
   return (
     <Pinned>
       <View

@@ -12,6 +12,7 @@ export const MAX_SCALE = 1.6;
 export const CELL_PADDING = 8;
 export const LINE_HEIGHT = 16;
 const SMALLEST_TEXT = 11;
+const TIGHTEST_ITEM_WIDTH = 88;
 const ROOMY_WIDTH = 560;
 const NARROW = " \u00a0.,:·'ilI";
 
@@ -34,10 +35,15 @@ export function fittedSize(text: string, wanted: number, geometry: Geometry, tak
 export function geometryFor(width: number, totals: string[], fontScale: number): Geometry {
   const scale = Math.min(Math.max(fontScale, 1), MAX_SCALE);
   const isRoomy = width >= ROOMY_WIDTH;
-  const leastItemWidth = isRoomy ? Math.max(200, width * 0.27) : Math.max(96 * scale, width * 0.32);
+  const leastItemWidth = isRoomy
+    ? Math.max(200, width * 0.27)
+    : Math.max(TIGHTEST_ITEM_WIDTH * scale, width * 0.32);
   const widestTotal = Math.max(...totals.map(emsOf)) * SMALLEST_TEXT * scale + 2 * CELL_PADDING;
-  const leastQuoteWidth = Math.max((isRoomy ? 130 : 100) * scale, widestTotal);
-  const room = width - leastItemWidth;
+  const leastQuoteWidth = Math.ceil(Math.max((isRoomy ? 130 : 100) * scale, widestTotal));
+  // Two quotes side by side are worth a narrower item column.
+  const roomForTwo = 2 * leastQuoteWidth;
+  const takesTwo = width - roomForTwo >= TIGHTEST_ITEM_WIDTH * scale;
+  const room = Math.max(width - leastItemWidth, takesTwo ? roomForTwo : 0);
   const perPage = Math.max(1, Math.min(totals.length, Math.floor(room / leastQuoteWidth)));
   const mostQuoteWidth = Math.max(leastQuoteWidth, (isRoomy ? 220 : 160) * scale);
   const quoteWidth = Math.floor(Math.min(room / perPage, mostQuoteWidth));
@@ -57,11 +63,11 @@ export function linesFor(text: string, size: number, most: number, geometry: Geo
   let lines = 1;
   let used = 0;
   for (const word of text.split(' ')) {
-    const ems = emsOf(word) * 0.94;
+    const ems = emsOf(word);
     if (used > 0 && used + ems > room) [lines, used] = [lines + 1, 0];
     lines += Math.floor(ems / room);
     if (lines >= most) return most;
-    used += (ems % room) + 0.25;
+    used += (ems % room) + emsOf(' ');
   }
   return lines;
 }

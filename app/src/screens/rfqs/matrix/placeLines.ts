@@ -25,7 +25,7 @@ function captionsOf(line: RfqLine, geometry: Geometry, wording: Wording): string
   const prices = knownPricesOf(line, wording);
   const { ownPrice } = line;
   const [ownLabelled, lastPaid] = ownPrice ? prices : [undefined, ...prices];
-  const fits = (text: string): boolean => linesFor(text, CAPTION_SIZE * 0.93, 2, geometry) === 1;
+  const fits = (text: string): boolean => linesFor(text, CAPTION_SIZE, 2, geometry) === 1;
   if (fits(dotted(quantity, ...prices))) return [dotted(quantity, ...prices)];
   const own = ownPrice && wording.format.money(ownPrice);
   const bare = wording.format.integer(line.qty);

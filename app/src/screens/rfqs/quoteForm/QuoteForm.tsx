@@ -12,7 +12,7 @@ import { Form } from '../../../forms/Form';
 import { LeaveGuard } from '../../../forms/LeaveGuard';
 import { SubmitButton } from '../../../forms/SubmitButton';
 import { useLanguage } from '../../../hooks/useLanguage';
-import { dotted, nameOf, useWording } from '../wording';
+import { nameOf, useWording } from '../wording';
 import { PriceRow } from './PriceRow';
 import { PriceTools } from './PriceTools';
 import { Terms } from './Terms';
@@ -74,7 +74,8 @@ export function QuoteForm(start: QuoteStart): ReactElement {
       <View className="mt-1 gap-1">
         <SectionTitle title={t('quotes.form.prices')} />
         <Text variant="caption">
-          {dotted(!earlier && t('quotes.form.fromOwnPrices'), t('quotes.form.emptyIsUnquoted'))}
+          {!earlier && `${t('quotes.form.fromOwnPrices')} `}
+          {t('quotes.form.emptyIsUnquoted')}
         </Text>
         <View className="flex-row flex-wrap gap-x-2">
           <PriceTools {...{ lines, summarise }} onApply={replaceLines} />
