@@ -110,7 +110,9 @@ export class ProductSearch {
     const termsOf = new Map<string, ContractTerm[]>();
     for (const { id, price, validFrom, validTo } of rows) {
       if (price === null || validFrom === null) continue;
-      termsOf.set(id, [...(termsOf.get(id) ?? []), { price, validFrom, validTo }]);
+      const terms = termsOf.get(id) ?? [];
+      terms.push({ price, validFrom, validTo });
+      termsOf.set(id, terms);
     }
     const priceOf = priceFrom(termsOf, caller.today);
     for (const row of rows) {

@@ -192,6 +192,18 @@ describe('similar products', () => {
     expect(similar).toContain(worse);
   });
 
+  it('keep some places for the noun that was asked for', () => {
+    const stock = [...Array(12).fill('Chalk line'), ...Array(200).fill('Wall paint')];
+    const { similar } = shopOf(...stock).find('chalk paint');
+    expect(similar).toEqual([...Array(6).fill('Chalk line'), ...Array(4).fill('Wall paint')]);
+  });
+
+  it('need more than one word in three, unless that one is much the rarest', () => {
+    expect(shop.find('steel zzzz qqqq').similar).toEqual([]);
+    expect(shop.find('steel zzzz kit').similar).toEqual(['Kit']);
+    expect(shop.find('common zzzz nut').similar).toEqual(['Titanium nut']);
+  });
+
   it('obey the filters', () => {
     const { similar, filtersHideMatches } = shop.find('titanium bolt', { brand: ['Common'] });
     expect(similar).toEqual(bolts.slice(0, 10).map(bolt => bolt.name));

@@ -4,11 +4,11 @@ import { Flag, type ProductIndex } from '../store/ProductIndex';
 import { type ParsedQuery, parseQuery } from '../text/queryTerms';
 import { correctQuery, type IsVisible } from './correct';
 import { type Facets, facetsOf } from './facets';
-import { allProducts, gather, keepMatches, type Matches } from './gather';
+import { allProducts, gather, type Matches } from './gather';
 import { type Filters, narrow } from './narrow';
 import { raiseSkuMatches, rank } from './rank';
 import { type ResolvedTerm, resolveTerm } from './resolve';
-import { gatherSimilar } from './similar';
+import { findSimilar } from './similar';
 
 export interface SearchRequest extends Filters {
   q: string;
@@ -84,14 +84,10 @@ export function search(
   if (query && sort === 'relevance') raiseSkuMatches(index, query, matches);
   const ranked = rank(index, matches, { sort, overlay, terms }, page * pageSize);
 
-  let similar: number[] = [];
-  const room = Math.min(ENOUGH_MATCHES, pageSize) - total;
-  if (query && terms.length > 0 && page === 1 && room > 0 && exactSku === undefined) {
-    const others = gatherSimilar(index, query, terms, hasMatches);
-    narrow(index, others, request, overlay);
-    if (total > 0) keepMatches(others, slot => !ranked.includes(slot));
-    similar = rank(index, others, { sort: 'relevance', overlay, terms }, room);
-  }
+  const wanted = Math.min(ENOUGH_MATCHES, pageSize) - total;
+  const needsSimilar = terms.length > 0 && page === 1 && wanted > 0 && exactSku === undefined;
+  const context = { terms, filters: request, overlay, hasMatches, shown: ranked, wanted };
+  const similar = query && needsSimilar ? findSimilar(index, { query, ...context }) : [];
   return {
     slots: ranked.slice((page - 1) * pageSize),
     similar,

@@ -1,0 +1,48 @@
+import type { Dictionary } from '../store/Dictionary';
+import type { ParsedQuery } from '../text/queryTerms';
+import { isSlipsApart } from '../text/slips';
+import type { ResolvedTerm, WordGroup } from './resolve';
+
+export const NEAR_QUALITY = 0.7;
+/** As many as "dw 746 x" has. */
+const MOST_TERMS_OF_A_CODE = 3;
+
+/** Long enough that one slip still points at one part, and not just at any other size. */
+const isPartNumber = (text: string): boolean =>
+  /\d/.test(text) && text.length >= (/\D/.test(text) ? 4 : 5);
+
+function nearGroups(dictionary: Dictionary, text: string, match: WordGroup['match']): WordGroup[] {
+  if (!isPartNumber(text)) return [];
+  // One slip cannot spoil both halves.
+  const middle = text.length >> 1;
+  const sharingHalf = [
+    dictionary.grams.startingWith(text.slice(0, middle)),
+    dictionary.grams.holding(text.slice(Math.min(middle + 1, text.length - 2))),
+  ];
+  const words: number[] = [];
+  for (const candidates of sharingHalf) {
+    for (let at = 0; at < candidates.length; at++) {
+      if (Math.abs(dictionary.lengths[candidates[at]] - text.length) > 1) continue;
+      const other = dictionary.texts[candidates[at]];
+      if (isSlipsApart(text, other, 1) && /\d/.test(other)) words.push(candidates[at]);
+    }
+  }
+  return words.length > 0 ? [{ words, quality: NEAR_QUALITY, match }] : [];
+}
+
+/** For each term, the words that are one slip from the part number that it is or belongs to. */
+export function nearPartNumbers(
+  dictionary: Dictionary,
+  { bare }: ParsedQuery,
+  terms: ResolvedTerm[],
+  hasMatches: boolean,
+): WordGroup[][] {
+  if (terms.length === 1)
+    return [nearGroups(dictionary, bare, terms[0].term.isSize ? 'partOfSku' : 'whole')];
+  const mayBeOneCode = !hasMatches && terms.length <= MOST_TERMS_OF_A_CODE;
+  const whole = mayBeOneCode ? nearGroups(dictionary, bare, 'partOfSku') : [];
+  return terms.map(({ term, groups }) => {
+    const isUnknown = term.kind === 'code' && groups.every(group => group.quality < NEAR_QUALITY);
+    return isUnknown ? [...whole, ...nearGroups(dictionary, term.text, 'whole')] : whole;
+  });
+}
