@@ -65,7 +65,7 @@ test('after a restart offline all stays readable, and edits sync exactly once', 
   await expect(seen(page, `Neon lamp: ${lamp.sku} is no longer sold.`)).toBeVisible();
   await expect(seen(page, 'No longer sold')).toBeVisible();
   await expectAccessible(page, 'cart-dropped-edit');
-  await button(page, 'Remove').click();
+  await button(page, 'Remove: Neon lamp').click();
   await button(page, 'Place order').click();
   await expect(tab(page, /^Cart$/)).toBeVisible();
   await page.reload();

@@ -61,6 +61,11 @@ export function reservesStock(state: OrderState): boolean {
   return state === 'submitted' || state === 'confirmed';
 }
 
+/** Until then its backorders and lead times are still news. */
+export function awaitsShipping(state: OrderState): boolean {
+  return state === 'pending_approval' || reservesStock(state);
+}
+
 export function isLiveOrder(state: OrderState): boolean {
   return state !== 'rejected' && state !== 'cancelled';
 }

@@ -103,7 +103,7 @@ test('a quantity that cannot be ordered is never sent, and a removal can be undo
   await fill('Quantity of Nitrile glove', '7');
   expect(screen.getByText('Must be a multiple of 6')).toBeOnTheScreen();
   await fill('Quantity of Nitrile glove', '');
-  await press('Remove: Quantity of Nitrile glove');
+  await press('Remove: Nitrile glove');
   await press('Undo');
   await pass(100);
   expect(quantityOf(glove.name)).toHaveDisplayValue('6');

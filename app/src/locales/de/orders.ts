@@ -22,7 +22,7 @@ export const orders: typeof english = {
   vat: 'MwSt.',
   total: 'Gesamt',
   customer: 'Kunde',
-  address: 'Lieferadresse',
+  address: 'Lieferung an',
   poRef: 'Bestellreferenz',
   note: 'Notiz',
   timeline: 'Verlauf',

@@ -12,11 +12,14 @@ import { useAppSelector } from '../../hooks/useStore';
 import { Screen } from '../../navigation/Screen';
 import { useOpen } from '../../navigation/useOpen';
 import { useGetCartQuery } from '../../services/cartApi';
+import { useListAddressesQuery } from '../../services/companyApi';
+import { TotalsTable } from '../orders/components/TotalsTable';
 import { CartLines } from './components/CartLines';
 import { CartNotices } from './components/CartNotices';
 import { Checkout } from './components/Checkout';
-import { CheckoutBar, PlaceOrderButton } from './components/CheckoutBar';
+import { CartSummary, PlaceOrderButton } from './components/checkoutParts';
 import { OrderDetailFields } from './components/OrderDetailFields';
+import { useIsCramped } from './useIsCramped';
 import { useTypedQuantities } from './useTypedQuantities';
 
 /** Past this many lines a phone shows the order's details first, where they can still be found. */
@@ -42,7 +45,15 @@ function EmptyCart({ cart }: { cart: Cart }): ReactElement {
 function FilledCart({ cart }: { cart: Cart }): ReactElement {
   const wide = useIsWide();
   const typing = useTypedQuantities(cart);
-  const details = wide ? null : <OrderDetailFields />;
+  const isCramped = useIsCramped();
+  const hasAddresses = Boolean(useListAddressesQuery().data?.items.length);
+  const summary = <CartSummary cart={cart} />;
+  const details = (
+    <View className="gap-4">
+      <OrderDetailFields />
+      {isCramped && summary}
+    </View>
+  );
   const isShort = cart.lines.length <= SHORT_CART;
   return (
     <KeyboardFrame>
@@ -50,18 +61,21 @@ function FilledCart({ cart }: { cart: Cart }): ReactElement {
         <CartLines
           cart={cart}
           typing={typing}
-          above={!isShort && details}
-          below={isShort && details}
+          above={!wide && !isShort && details}
+          below={!wide && isShort && details}
         />
         <View
           className={`border-line bg-card ${wide ? 'w-[360px] border-l' : 'w-full border-l-0'}`}
         >
           {wide && (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-4">
-              <OrderDetailFields />
+              {details}
             </ScrollView>
           )}
-          <CheckoutBar cart={cart} blocked={typing.flawed.length > 0} />
+          <View className="gap-2 border-t border-line px-4 py-3">
+            {isCramped ? <TotalsTable totals={cart} rows={['total']} /> : summary}
+            <PlaceOrderButton disabled={typing.flawed.length > 0 || !hasAddresses} />
+          </View>
         </View>
       </View>
     </KeyboardFrame>

@@ -1,4 +1,4 @@
-import type { Order, OrderLine } from '@b2b/domain';
+import { awaitsShipping, type Order, type OrderLine, type OrderState } from '@b2b/domain';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -19,7 +19,7 @@ import { Timeline } from './components/Timeline';
 import { TotalsTable } from './components/TotalsTable';
 import { rowsOf } from './lineRows';
 
-function LineCard({ line }: { line: OrderLine }): ReactElement {
+function LineCard({ line, state }: { line: OrderLine; state: OrderState }): ReactElement {
   const format = useFormat();
   const quantity = `${format.integer(line.qty)} ${line.unit}`.trim();
   return (
@@ -28,7 +28,7 @@ function LineCard({ line }: { line: OrderLine }): ReactElement {
       {line.sku ? <Text variant="label">{line.sku}</Text> : null}
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Text tone="muted">{`${quantity} × ${format.money(line.unitPrice)}`}</Text>
-        <BackorderBadge line={line} />
+        {awaitsShipping(state) && <BackorderBadge line={line} />}
         <Text variant="heading" className="grow text-right">
           {format.money(line.lineTotal)}
         </Text>
@@ -61,7 +61,11 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
           </View>
         }
         renderItem={({ item }) =>
-          'quote' in item ? <QuoteHeading quote={item.quote} /> : <LineCard line={item.line} />
+          'quote' in item ? (
+            <QuoteHeading quote={item.quote} />
+          ) : (
+            <LineCard line={item.line} state={order.state} />
+          )
         }
         ListFooterComponent={
           <Card>

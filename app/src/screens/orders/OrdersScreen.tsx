@@ -79,7 +79,6 @@ export function OrdersScreen(): ReactElement {
               <Chip
                 key={option}
                 label={t(option === 'mine' ? 'orders.mine' : 'common.all')}
-                icon={option === 'mine' ? 'account-outline' : 'account-group-outline'}
                 selected={option === scope}
                 onPress={() => setScope(option)}
               />

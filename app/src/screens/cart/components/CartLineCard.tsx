@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
 import { ProductImage } from '../../../components/ProductImage';
 import { PriceSourceBadge } from '../../../components/products/badges';
 import { Stepper } from '../../../components/Stepper';
@@ -13,6 +14,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useSetCartQty } from '../../../hooks/useCart';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useFormat } from '../../../hooks/useFormat';
+import { useOpen } from '../../../navigation/useOpen';
 import { imageUrl } from '../../../services/imageUrl';
 import { BackorderBadge } from '../../orders/components/badges';
 import { type EditableLine, isEditable, type TypedQuantities } from '../useTypedQuantities';
@@ -39,20 +41,25 @@ function QuantityControl({ line, qty, onType }: LineProps<EditableLine>): ReactE
     toast(t('cart.removed', { name }), { action });
   }
 
-  if (line.archived) {
-    return <Button variant="outlined" danger compact label={t('cart.remove')} onPress={remove} />;
-  }
   return (
-    <Stepper
-      live
-      label={t('cart.quantityOf', { name })}
-      value={qty}
-      step={packSize}
-      max={largestQuantity(packSize)}
-      invalid={quantityProblem(qty, packSize) !== null}
-      onChange={typed => onType(line, typed)}
-      onRemove={remove}
-    />
+    <View className="flex-row items-center gap-1">
+      <Stepper
+        live
+        label={t('cart.quantityOf', { name })}
+        value={qty}
+        step={packSize}
+        max={largestQuantity(packSize)}
+        invalid={quantityProblem(qty, packSize) !== null}
+        disabled={line.archived}
+        onChange={typed => onType(line, typed)}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        tone={line.archived ? 'bad' : 'muted'}
+        label={t('kit.remove', { label: name })}
+        onPress={remove}
+      />
+    </View>
   );
 }
 
@@ -84,35 +91,46 @@ export const CartLineCard = memo(function Line({
 }: LineProps<CartLine>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  return (
-    <Card className="gap-2" frameClassName={line.quoteId ? 'border-l-4 border-l-accent' : ''}>
-      <View className="flex-row gap-3">
-        <ProductImage uri={imageUrl(line.thumbnailUrl)} size={56} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="heading" numberOfLines={3}>
-            {line.name}
-          </Text>
-          {line.sku ? <Text variant="label">{line.sku}</Text> : null}
-          <View className="flex-row flex-wrap items-center gap-1.5">
-            <Text variant="caption">
-              {[format.money(line.unitPrice), line.unit].filter(Boolean).join(' / ')}
-            </Text>
-            {line.priceSource === 'contract' && <PriceSourceBadge source="contract" />}
-            {line.quoteId && <Badge tone="accent" icon="lock" label={t('cart.lockedPrice')} />}
-            {line.archived && <Badge tone="bad" label={t('problems.archived')} />}
-            <BackorderBadge line={line} />
-          </View>
-        </View>
-      </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+  const open = useOpen();
+  const { productId } = line;
+  const controls = (
+    <>
+      <View className="flex-row flex-wrap items-center gap-2">
         {isEditable(line) ? (
           <QuantityControl line={line} {...editing} />
         ) : (
           <Text tone="muted">{`${t('cart.fixedQty')}: ${format.integer(line.qty)}`}</Text>
         )}
-        <Text variant="price">{format.money(line.lineTotal)}</Text>
+        <Text variant="price" className="grow text-right">
+          {format.money(line.lineTotal)}
+        </Text>
       </View>
       {isEditable(line) && <PackProblem line={line} {...editing} />}
+    </>
+  );
+  return (
+    <Card
+      className="flex-row gap-3 pb-2"
+      frameClassName={line.quoteId ? 'border-l-4 border-l-accent' : ''}
+      footer={controls}
+      onPress={productId && !line.archived ? () => open.product(productId) : undefined}
+    >
+      <ProductImage uri={imageUrl(line.thumbnailUrl)} size={56} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="heading" numberOfLines={3}>
+          {line.name}
+        </Text>
+        {line.sku ? <Text variant="label">{line.sku}</Text> : null}
+        <View className="flex-row flex-wrap items-center gap-1.5">
+          <Text variant="caption">
+            {[format.money(line.unitPrice), line.unit].filter(Boolean).join(' / ')}
+          </Text>
+          {line.priceSource === 'contract' && <PriceSourceBadge source="contract" />}
+          {line.quoteId && <Badge tone="accent" icon="lock" label={t('cart.lockedPrice')} />}
+          {line.archived && <Badge tone="bad" label={t('problems.archived')} />}
+          <BackorderBadge line={line} />
+        </View>
+      </View>
     </Card>
   );
 });

@@ -14,7 +14,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { SubmitButton } from '../../../forms/SubmitButton';
 import { useFormat } from '../../../hooks/useFormat';
-import { ApprovalHint } from './CheckoutBar';
+import { ApprovalHint } from './checkoutParts';
 
 function ChangedLine({ change }: { change: CartChange }): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { type OrderSummary, reservesStock } from '@b2b/domain';
+import { awaitsShipping, type OrderSummary } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +26,7 @@ export function OrderCard({ order, ...card }: OrderCardProps): ReactElement {
     role === 'admin' && order.placedByName,
     order.poRef,
   ];
-  const isUnshipped = reservesStock(order.state) || order.state === 'pending_approval';
+  const isUnshipped = awaitsShipping(order.state);
   return (
     <Card className="gap-1" {...card}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">

@@ -5,12 +5,20 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 
-export function TotalsTable({ totals }: { totals: Totals }): ReactElement {
+interface TotalsTableProps {
+  totals: Totals;
+  rows?: readonly (keyof Totals)[];
+}
+
+export function TotalsTable({
+  totals,
+  rows = ['subtotal', 'vat', 'total'],
+}: TotalsTableProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <View role="table">
-      {(['subtotal', 'vat', 'total'] as const).map(name => (
+      {rows.map(name => (
         <View key={name} role="row" className="flex-row items-center justify-between gap-2">
           <Text role="rowheader" variant={name === 'total' ? 'heading' : 'caption'}>
             {t(`orders.${name}`)}

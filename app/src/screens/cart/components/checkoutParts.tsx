@@ -48,21 +48,21 @@ export function PlaceOrderButton({ disabled }: { disabled?: boolean }): ReactEle
   );
 }
 
-export function CheckoutBar({ cart, blocked }: { cart: Cart; blocked: boolean }): ReactElement {
+export function CartSummary({ cart }: { cart: Cart }): ReactElement {
   const { t } = useTranslation();
   const { addressId } = useFormikContext<OrderDetails>().values;
-  const addresses = useListAddressesQuery().data?.items;
-  const address = addresses?.find(({ id }) => id === addressId);
+  const addresses = useListAddressesQuery().data?.items ?? [];
+  // Where there is a choice, it is repeated by the button: its field may be out of view.
+  const chosen = addresses.length > 1 && addresses.find(({ id }) => id === addressId);
   return (
-    <View className="gap-2 border-t border-line px-4 py-3">
+    <View className="gap-2">
       <TotalsTable totals={cart} />
-      <ApprovalHint cart={cart} />
-      <PlaceOrderButton disabled={blocked || !addresses} />
-      {address && addresses?.length !== 1 && (
-        <Text variant="caption" numberOfLines={1} className="text-center">
-          {t('cart.deliverTo', { label: address.label })}
+      {chosen && (
+        <Text variant="caption" numberOfLines={1}>
+          {t('cart.deliverTo', { label: chosen.label })}
         </Text>
       )}
+      <ApprovalHint cart={cart} />
     </View>
   );
 }
