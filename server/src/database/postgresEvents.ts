@@ -4,9 +4,11 @@ import type { ChangeEvent, ChangeFeed } from './events';
 import type { Run } from './types';
 
 const CHANNEL = 'b2b_ordering_changes';
-const RECONNECT_MS = 250;
+const RECONNECT_MS = 100;
 /** A notification holds at most 8,000 bytes. */
 const IDS_PER_NOTIFICATION = 180;
+/** A row's `xmin` is the transaction that last wrote it. */
+const LAST_WRITTEN_PRODUCTS = 'select id from products order by age(xmin) limit 500';
 
 export interface EventRelay {
   /** Tells the other processes, if the transaction that `run` belongs to commits. */
@@ -33,7 +35,7 @@ export async function relayEvents(config: pg.ClientConfig, feed: ChangeFeed): Pr
   let retry: NodeJS.Timeout | undefined;
   let closed = false;
 
-  async function listen(): Promise<void> {
+  async function listen(): Promise<pg.Client> {
     const client = new pg.Client(config);
     listener = client;
     // A lost connection also ends, which is handled below.
@@ -50,12 +52,23 @@ export async function relayEvents(config: pg.ClientConfig, feed: ChangeFeed): Pr
       throw error;
     }
     client.once('end', reconnectSoon);
+    return client;
+  }
+
+  /** Reading a large catalogue again takes seconds, so the likeliest changes are told ahead. */
+  async function catchUp(client: pg.Client): Promise<void> {
+    const { rows } = await client
+      .query<{ id: string }>(LAST_WRITTEN_PRODUCTS)
+      .catch(() => ({ rows: [] }));
+    const productIds = rows.map(({ id }) => id);
+    void feed.deliver([{ type: 'categories_changed' }, { type: 'products_changed', productIds }]);
+    await feed.deliver([{ type: 'missed' }]);
   }
 
   function reconnectSoon(): void {
     if (closed) return;
     retry = setTimeout(() => {
-      listen().then(() => feed.deliver([{ type: 'missed' }]), reconnectSoon);
+      listen().then(catchUp, reconnectSoon);
     }, RECONNECT_MS);
   }
 
