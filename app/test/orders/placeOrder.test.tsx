@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { refuse } from '../support/fake/handlers';
 import { fill, pass, press, renderApp } from '../support/renderApp';
 import { openCart, plus, quantityOf } from './openCart';
@@ -79,4 +79,27 @@ test('an admin whose decision comes second is told the present state', async () 
   expect(await screen.findByText('This order is already cancelled.')).toBeOnTheScreen();
   await pass(100);
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+test('without an address nothing can be ordered, and only an admin is offered to add one', async () => {
+  const { server } = await openCart();
+  server.accounts.addresses.length = 0;
+  await renderApp({ server, at: 'cart' });
+  expect(await screen.findByText(/Ask your administrator to add one/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Place order' })).toBeDisabled();
+
+  await renderApp({ server, as: 'admin', at: 'cart' });
+  await press('Add address');
+  expect(await screen.findByLabelText('Postcode')).toBeOnTheScreen();
+});
+
+test('an admin rejects an order, with a reason', async () => {
+  const { server } = await openCart();
+  const order = server.orders.place(server.accounts.members.buyer, { state: 'pending_approval' });
+  await renderApp({ server, as: 'admin', at: `orders/${order.id}` });
+  await press('Reject');
+  await fill('Reason', 'Over budget');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Reject' }).at(-1)!);
+  expect(await screen.findByRole('button', { name: 'Reorder' })).toBeOnTheScreen();
+  expect(server.requestsTo('rejectOrder')).toMatchObject([{ body: { reason: 'Over budget' } }]);
 });

@@ -18,6 +18,8 @@ test('a device of release 0.1 keeps its session, settings, copies and queued edi
   expect(screen.getByLabelText('Menge von Anchor bolt')).toHaveDisplayValue('1');
   expect(screen.getByLabelText('Menge von Nitrile glove')).toHaveDisplayValue('12');
   expect(screen.getByLabelText('Bestellreferenz')).toHaveDisplayValue('PO-4711');
+  await press('Katalog', 'tab');
+  expect(await screen.findByText(/^5,00\s€/)).toBeOnTheScreen();
   await press('Aufträge', 'tab');
   await press(/SO-1001/);
   expect(await screen.findByText('Verlauf')).toBeOnTheScreen();
