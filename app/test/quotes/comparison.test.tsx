@@ -36,6 +36,9 @@ test('the verdict and each cell say that a quote is late, partial or lapsed', as
   await press(/^Sort quotes by/);
   await press('Lead time', 'radio');
   expect(quoteOrder()).toEqual(['Q3', 'Q4', 'Q2', 'Q1']);
+  await press('Q2 vs Q3');
+  expect(quoteOrder()).toEqual(['Q3', 'Q2']);
+  await press('Q2 vs Q3');
   await press('Choose quotes');
   await press(/^Q4/, 'checkbox');
   expect(quoteOrder()).toEqual(['Q3', 'Q2', 'Q1']);

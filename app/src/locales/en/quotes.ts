@@ -98,6 +98,7 @@ export const quotes = {
   line: 'Line {{number}}',
   quantity: 'Qty {{qty, integer}}',
   ordered: 'Ordered',
+  versus: '{{first}} vs {{second}}',
   sku: 'SKU',
   openProduct: 'Open product',
   page: '{{range}} of {{all}}',

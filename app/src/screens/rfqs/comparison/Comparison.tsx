@@ -81,6 +81,7 @@ export function Comparison({ rfq, action, onShowDetails }: ComparisonProps): Rea
       <Verdict rfq={rfq} className="mx-2" />
       <Toolbar
         quotes={sorted}
+        tradeOff={rfq.tradeOff}
         {...{ arrangement, action }}
         onChange={changes => setArrangement({ ...arrangement, ...changes })}
       />

@@ -1,4 +1,4 @@
-import { type Quote, type QuoteSort, quoteSorts } from '@b2b/domain';
+import { type Quote, type QuoteSort, quoteSorts, type TradeOff } from '@b2b/domain';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../../components/Button';
@@ -19,14 +19,38 @@ export interface Arrangement {
 interface ToolbarProps {
   /** All of them, in the order of the matrix. */
   quotes: Quote[];
+  tradeOff: TradeOff;
   arrangement: Arrangement;
   onChange: (changes: Partial<Arrangement>) => void;
   /** What to do next with the RFQ as a whole. */
   action?: ButtonProps;
 }
 
+/** Shows just the two quotes that the verdict weighs, where others stand before or between them. */
+function VersusChip({
+  quotes,
+  tradeOff,
+  arrangement: { hiddenIds },
+  onChange,
+}: ToolbarProps): ReactElement | null {
+  const { t } = useWording();
+  if (!('alternative' in tradeOff) || !tradeOff.alternative) return null;
+  const { quote, alternative } = tradeOff;
+  const others = quotes.map(({ id }) => id).filter(id => id !== quote.id && id !== alternative.id);
+  if (!quotes.slice(0, 2).some(({ id }) => others.includes(id))) return null;
+  const isOn = hiddenIds.length === others.length && others.every(id => hiddenIds.includes(id));
+  return (
+    <Chip
+      label={t('quotes.versus', { first: quote.number, second: alternative.number })}
+      selected={isOn}
+      onPress={() => onChange({ hiddenIds: isOn ? [] : others })}
+    />
+  );
+}
+
 export function Toolbar({
   quotes,
+  tradeOff,
   arrangement,
   onChange,
   action,
@@ -49,6 +73,7 @@ export function Toolbar({
           aria-label={`${t('quotes.sortBy')}: ${t(`quotes.sorts.${sort}`)}`}
           onPress={() => setSheet('sort')}
         />
+        <VersusChip {...{ quotes, tradeOff, arrangement, onChange }} />
         {(['biggestGapsFirst', 'differencesOnly'] as const).map(option => (
           <Chip
             key={option}

@@ -1,4 +1,4 @@
-import { type Alternative, type Rfq, takesQuotes, type TradeOff } from '@b2b/domain';
+import { type Alternative, type Mention, type Rfq, takesQuotes, type TradeOff } from '@b2b/domain';
 import { timeliness, type Wording } from '../wording';
 
 type Ranked = Extract<TradeOff, { tiedWith: string[] }>;
@@ -36,7 +36,7 @@ function rankingSentences(tradeOff: Ranked, isAlone: boolean, wording: Wording):
 function sentencesOn(rfq: Rfq, wording: Wording): (string | null | false)[] {
   const { t, format, isStaff } = wording;
   const { tradeOff, accepted, closed, order } = rfq;
-  const coverage = (quote: { number: string; linesCovered: number }) => ({
+  const coverage = (quote: Mention): Record<'quote' | 'covered', string> => ({
     quote: quote.number,
     covered: t('quotes.covered', { covered: quote.linesCovered, all: rfq.lines.length }),
   });

@@ -7,6 +7,7 @@ import { nameOf } from '../wording';
 import { CellText, ItemCell, QuoteCell, Row, toneFor } from './cells';
 import { fittedSize, type Geometry } from './geometry';
 
+const PROSE_SIZE = 12;
 const NONE: FigureValue = { text: '–', tone: 'muted' };
 
 interface FigureRowProps {
@@ -53,7 +54,7 @@ export const FigureRow = memo(function FigureRowView({
                 numberOfLines={6}
                 tone={toneFor(quote, tone)}
                 className={`text-right leading-[18px] ${isProse ? 'font-normal' : 'font-semibold'}`}
-                style={{ fontSize: isProse ? 12 : fittedSize(text, 14, geometry) }}
+                style={{ fontSize: isProse ? PROSE_SIZE : fittedSize(text, 14, geometry) }}
               >
                 {text}
               </CellText>

@@ -28,6 +28,8 @@ const SCROLL_STEP = 100;
 /** What is drawn beyond each edge, so that a fling meets no blank. */
 const SPARE_POINTS = 900;
 const SPARE_QUOTES = 2;
+/** The header and the bottom row cover at least this much. */
+const FIXED_HEIGHT = 140;
 
 interface MatrixProps {
   rfq: Rfq;
@@ -58,6 +60,7 @@ function SizedMatrix({
   const wording = useWording();
   const { fontScale } = useWindowDimensions();
   const scroller = useRef<ScrollerHandle>(null);
+  const firstSeen = useRef(0);
   const [isExpanded, setIsExpanded] = useState(false);
   const [figuresHeight, setFiguresHeight] = useState(0);
   const [scrolled, setScrolled] = useState(0);
@@ -82,10 +85,15 @@ function SizedMatrix({
   );
 
   useEffect(() => void scroller.current?.scrollDownTo(0), [lineOrder, isExpanded]);
+  // When the device turns, the same quote stays first.
+  useEffect(() => void scroller.current?.showQuote(firstSeen.current), [geometry.quoteWidth]);
   useEffect(() => void scroller.current?.showQuote(0), [quoteOrder]);
   const toggle = useCallback(() => setIsExpanded(expanded => !expanded), []);
   const onScrollAcross = useCallback(
-    (x: number) => setScrolledQuotes(Math.round(x / geometry.quoteWidth)),
+    (x: number) => {
+      firstSeen.current = Math.round(x / geometry.quoteWidth);
+      setScrolledQuotes(firstSeen.current);
+    },
     [geometry],
   );
 
@@ -98,7 +106,9 @@ function SizedMatrix({
     0,
     lines.findLastIndex(line => line.top <= top - sparePoints),
   );
-  const drawn = lines.slice(start).filter(line => line.top < top + height + sparePoints);
+  const drawn = lines
+    .slice(start)
+    .filter(line => line.top < top + height - FIXED_HEIGHT + sparePoints);
   const rowCount = figures.length + lines.length + 2;
 
   return (

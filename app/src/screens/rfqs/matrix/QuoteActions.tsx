@@ -53,7 +53,7 @@ export const QuoteActions = memo(function QuoteActionsView({
   }
 
   return quotes.map(quote => (
-    <QuoteCell key={quote.id} className="justify-center p-1.5" {...{ quote, geometry }}>
+    <QuoteCell key={quote.id} className="justify-center px-1 py-1.5" {...{ quote, geometry }}>
       <Button compact variant="outlined" className="px-0" {...actionOn(quote)} />
     </QuoteCell>
   ));

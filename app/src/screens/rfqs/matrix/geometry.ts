@@ -14,6 +14,7 @@ export const LINE_HEIGHT = 16;
 const SMALLEST_TEXT = 11;
 const TIGHTEST_ITEM_WIDTH = 88;
 const ROOMY_WIDTH = 560;
+const WIDE = 'CGHMNOQUWmw';
 const NARROW = " \u00a0.,:·'ilI";
 
 /** A text's width in units of its size, in bold Inter. It errs on the wide side. */
@@ -21,6 +22,7 @@ function emsOf(text: string): number {
   let ems = 0;
   for (const character of text) {
     if (NARROW.includes(character)) ems += 0.3;
+    else if (WIDE.includes(character)) ems += 0.8;
     else ems += character >= 'a' && character <= 'z' ? 0.6 : 0.69;
   }
   return ems;

@@ -53,7 +53,6 @@ export function Terms({ rfq, leadDays }: { rfq: Rfq; leadDays: unknown }): React
           className={HALF}
         />
         <FormText
-          multiline
           name="note"
           label={t('quotes.form.note')}
           maxLength={limits.longTextLength}
