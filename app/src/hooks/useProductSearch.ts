@@ -1,9 +1,10 @@
 import type { Endpoints, FoundItem, RequestOf, SearchReply } from '@b2b/domain';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { PagedResult } from '../components/PagedList';
 import { hasCode } from '../services/apiError';
 import { useSearchProductsInfiniteQuery } from '../services/productApi';
 import { usePaced } from './usePaced';
+import { useSettled } from './useSettled';
 
 export type SearchParams = NonNullable<RequestOf<Endpoints['searchProducts']>['query']>;
 
@@ -41,19 +42,6 @@ export function queryOf(text: string): string | undefined {
   return trimmed.length < SHORTEST_QUERY ? undefined : trimmed;
 }
 
-function useLasting(waiting: boolean): boolean {
-  const [lasting, setLasting] = useState(false);
-  useEffect(() => {
-    if (!waiting) return;
-    const timer = setTimeout(() => setLasting(true), SLOW_MS);
-    return () => {
-      clearTimeout(timer);
-      setLasting(false);
-    };
-  }, [waiting]);
-  return waiting && lasting;
-}
-
 function resultsOf(params: SearchParams, pages: SearchReply[]): SearchResults {
   const [reply] = pages;
   const matches = new Map(pages.flatMap(page => page.items).map(item => [item.id, item]));
@@ -88,6 +76,6 @@ export function useProductSearch(text: string, narrowing?: SearchParams): Produc
     params,
     results: stays ? (current ?? last) : undefined,
     failure,
-    slow: useLasting(!current && !failure),
+    slow: useSettled(current || failure ? undefined : params, SLOW_MS),
   };
 }

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { imageUrl } from '../../services/imageUrl';
-import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { ProductImage } from '../ProductImage';
 import { Text } from '../Text';
-import { ArchivedBadge, PriceSourceBadge, StockBadge } from './badges';
+import { ArchivedBadge, BoughtBadge, PriceSourceBadge, StockBadge } from './badges';
 import { Highlighted } from './Highlighted';
 
 /** More than three lines hold, so that a very long name costs no more than a short one. */
@@ -67,7 +66,7 @@ export function ProductCard({
         {item.archived && <ArchivedBadge />}
         <StockBadge state={item.stockState} />
         <PriceSourceBadge source={item.priceSource} />
-        {item.bought && roomy && <Badge icon="history" label={t('product.boughtBefore')} />}
+        {item.bought && roomy && <BoughtBadge />}
       </View>
     </Card>
   );

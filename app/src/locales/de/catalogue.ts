@@ -34,8 +34,8 @@ export const search: typeof english.search = {
     '-price': 'Höchster Preis',
     name: 'Name',
   },
-  subtotal_one: 'Netto · {{count, integer}} Position',
-  subtotal_other: 'Netto · {{count, integer}} Positionen',
+  subtotal_one: 'Netto · {{count, integer}} Pos.',
+  subtotal_other: 'Netto · {{count, integer}} Pos.',
   openCart: 'Warenkorb öffnen',
 };
 
@@ -86,6 +86,7 @@ export const product: typeof english.product = {
   description: 'Beschreibung',
   specifications: 'Technische Daten',
   ordering: 'Bestellangaben',
+  fullName: 'Voller Name',
   sku: 'Artikelnummer',
   brand: 'Marke',
   unit: 'Einheit',
@@ -99,7 +100,7 @@ export const product: typeof english.product = {
 };
 
 export const pastedList: typeof english.pastedList = {
-  title: 'Ganze Liste suchen',
+  title: 'Listensuche',
   intro:
     'Fügen Sie Zeilen aus einer E-Mail oder Tabelle ein. Sie prüfen jede Zeile, bevor etwas übernommen wird.',
   field: 'Artikelnummern und Mengen',

@@ -85,6 +85,7 @@ export const product = {
   description: 'Description',
   specifications: 'Specifications',
   ordering: 'Ordering details',
+  fullName: 'Full name',
   sku: 'SKU',
   brand: 'Brand',
   unit: 'Unit',

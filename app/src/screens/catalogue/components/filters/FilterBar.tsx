@@ -17,7 +17,7 @@ import { type Facet, FilterSheet } from './FilterSheet';
 const customerFlags: FilterFlag[] = ['inStock', 'contract', 'bought'];
 const staffFlags: FilterFlag[] = ['inStock', 'includeArchived'];
 
-const Chips = memo(function Chips({ onOpen }: { onOpen: (facet: Facet) => void }): ReactElement {
+const Chips = memo(({ onOpen }: { onOpen: (facet: Facet) => void }): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { category, brands, flags } = useAppSelector(state => state.search.filters);

@@ -29,7 +29,7 @@ interface LineCardProps {
 }
 
 /** One pasted line as it was written, with its product or the ones to choose from, and its quantity. */
-export const LineCard = memo(function LineCard({ line, onSearch }: LineCardProps): ReactElement {
+export const LineCard = memo(({ line, onSearch }: LineCardProps): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
   const { problemText } = useErrorText();

@@ -13,7 +13,7 @@ import { useOnline } from '../../../../hooks/useOnline';
 import { ProductAdminActions } from '../../../catalogueAdmin/components/ProductAdminActions';
 import { BuyBox } from './BuyBox';
 import { Gallery } from './Gallery';
-import { ProductSummary } from './ProductSummary';
+import { isLongName, ProductSummary } from './ProductSummary';
 import type { ProductViewProps } from './ProductViewProps';
 
 /** From this width of its pane, the gallery stands beside the summary. */
@@ -29,6 +29,7 @@ export function ProductDetail({ item, product }: ProductViewProps): ReactElement
   const twoColumns = width === undefined ? wide : width >= TWO_COLUMNS_FROM;
   const images = product?.imageUrls ?? (item.thumbnailUrl ? [item.thumbnailUrl] : []);
   const terms = [
+    { label: t('product.fullName'), value: isLongName(item.name) ? item.name : '' },
     { label: t('product.sku'), value: item.sku },
     { label: t('product.brand'), value: item.brand },
     { label: t('product.unit'), value: item.unit },

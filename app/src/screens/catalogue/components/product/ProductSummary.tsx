@@ -16,8 +16,8 @@ import { useIsWide } from '../../../../hooks/useIsWide';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import type { ProductViewProps } from './ProductViewProps';
 
-/** A longer name is set smaller, so that the price stays near. */
-const SHORT_NAME = 70;
+/** A long name is set smaller and cut off, so that the price stays near. */
+export const isLongName = (name: string): boolean => name.length > 70;
 
 /** Each category leads back to the list, which then shows all that is in it. */
 function CategoryPath({ path }: { path: NonNullable<Filters['category']>[] }): ReactElement {
@@ -61,7 +61,8 @@ export function ProductSummary({ item, product }: ProductViewProps): ReactElemen
         selectable
         role="heading"
         aria-level={2}
-        variant={item.name.length > SHORT_NAME ? 'heading' : 'display'}
+        variant={isLongName(item.name) ? 'heading' : 'display'}
+        numberOfLines={isLongName(item.name) ? 4 : undefined}
       >
         {item.name}
       </Text>

@@ -8,7 +8,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useOpen } from '../../../../navigation/useOpen';
 import { shadows } from '../../../../theme/shadows';
 
-export const CartPill = memo(function CartPill(): ReactElement | null {
+export const CartPill = memo((): ReactElement | null => {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();

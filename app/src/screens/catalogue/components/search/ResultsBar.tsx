@@ -10,7 +10,7 @@ import { sortChosen } from '../../../../features/search';
 import type { SearchResults } from '../../../../hooks/useProductSearch';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 
-const SortButton = memo(function SortButton(): ReactElement {
+const SortButton = memo((): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const sort = useAppSelector(state => state.search.sort);
@@ -48,11 +48,7 @@ const SortButton = memo(function SortButton(): ReactElement {
 });
 
 /** The count with any correction, and the sort. It keeps its height, so that the list never jumps. */
-export const ResultsBar = memo(function ResultsBar({
-  results,
-}: {
-  results: SearchResults;
-}): ReactElement {
+export const ResultsBar = memo(({ results }: { results: SearchResults }): ReactElement => {
   return (
     <View className="min-h-11 flex-row items-center gap-2 pl-4 pr-2">
       <ResultCount results={results} />
