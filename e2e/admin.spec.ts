@@ -15,6 +15,7 @@ test('staff create a product in a new category, give it images and archive it', 
   await button(page, 'Add category').click();
   await fillIn(page, { Name: 'Bolts' });
   await choose(page, 'Inside', 'Fixings');
+  await expectAccessible(page, 'category');
   await button(page, 'Save').click();
   await expect(button(page, 'Bolts')).toBeVisible();
   await expectAccessible(page, 'categories');
@@ -47,8 +48,13 @@ test('staff create a product in a new category, give it images and archive it', 
   await expect(button(page, 'Remove image 2')).toBeHidden();
   await button(page, 'Close').click();
 
+  await button(page, 'Set stock').click();
+  await fillIn(page, { 'Low from': '50' });
+  await expectAccessible(page, 'stock');
+  await button(page, 'Save').click();
+
   await button(page, 'Archive').click();
-  await button(page, 'Archive').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Archive' }).click();
   await expect(button(page, 'Restore')).toBeVisible();
   await expectAccessible(page, 'archived');
   await button(page, 'Restore').click();
@@ -59,6 +65,7 @@ test('staff create a product in a new category, give it images and archive it', 
     vatRate: '0.077',
     packSize: 6,
     onHand: 1200,
+    lowStockAt: 50,
     imageIds: [imageIds[1]],
     categoryPath: [{ name: 'Fixings' }, { name: 'Bolts' }],
     specRows: [{ name: 'Size' }, { name: '10' }],
@@ -117,6 +124,7 @@ test('in German, staff correct an import and type prices with a decimal comma', 
 
   await button(page, /^Dübel/).click();
   await button(page, 'Löschen').click();
+  await expect(seen(page, 'Diesen Preis für 0042 löschen?')).toBeVisible();
   await button(page, 'Löschen').click();
   await expect(seen(page, 'Noch keine Vertragspreise')).toBeVisible();
 });

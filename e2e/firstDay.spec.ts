@@ -50,6 +50,8 @@ test('from an empty installation to two orders, through the screens alone', asyn
   const adminsLink = await test.step('staff add a customer with a contract price', async () => {
     await tab(staff, 'Account').click();
     await button(staff, 'Customers').click();
+    await expect(seen(staff, 'No customers yet')).toBeVisible();
+    await expectAccessible(staff, 'customers');
     await button(staff, 'Add customer').click();
     await fillIn(staff, { 'Company name': 'Weser Works', 'VAT ID': 'DE123456789' });
     await button(staff, 'Save').click();

@@ -32,5 +32,5 @@ export const account: typeof english = {
   signOutTitle: 'Abmelden und Änderungen verlieren?',
   signOutAnyway: 'Trotzdem abmelden',
   signOutMessage:
-    'Änderungen an Ihrem Warenkorb haben den Server noch nicht erreicht. Beim Abmelden gehen sie verloren.',
+    'Auf diesem Gerät gibt es Warenkorb-Änderungen oder einen Anfrageentwurf, die der Server nicht hat. Beim Abmelden gehen sie verloren.',
 };

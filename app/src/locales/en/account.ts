@@ -27,8 +27,8 @@ export const account = {
   addressSaved: 'Address saved',
   deleteAddress: 'Delete {{label}}?',
   deleteAddressHint: 'Orders that were placed with it keep their copy.',
-  signOutTitle: 'Sign out and lose cart changes?',
+  signOutTitle: 'Sign out and lose unsent work?',
   signOutAnyway: 'Sign out anyway',
   signOutMessage:
-    'Changes to your cart have not reached the server yet. Signing out discards them.',
+    'This device holds cart changes or an RFQ draft that the server does not have. Signing out discards them.',
 };

@@ -8,7 +8,9 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const hasUnsentEdits = useAppSelector(state => state.cart.edits.length > 0);
+  const hasUnsentEdits = useAppSelector(
+    ({ cart, rfqDraft }) => cart.edits.length > 0 || rfqDraft.lines.length > 0,
+  );
   const [asking, setAsking] = useState(false);
   const leave = (): void => dispatch(signOut());
   return (
