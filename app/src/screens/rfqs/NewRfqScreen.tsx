@@ -85,7 +85,11 @@ export function NewRfqScreen(): ReactElement {
       const { id, number } = await createRfq({ body, idempotencyKey }).unwrap();
       dispatch(draftCleared());
       toast(t('rfqs.draft.sent', { number }));
-      navigation.dispatch(StackActions.replace('Rfq', { id }));
+      // With a target it replaces this screen or none, should the member have left meanwhile.
+      navigation.dispatch({
+        ...StackActions.replace('Rfq', { id }),
+        target: navigation.getState()?.key,
+      });
     },
   });
   const { setFieldValue, values } = form;

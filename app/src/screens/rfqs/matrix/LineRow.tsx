@@ -41,6 +41,15 @@ const PriceCell = memo(function PriceCellView({
     isBest && t('quotes.bestPrice'),
     change,
   ];
+  const unitPrice = price ? (
+    <CellText
+      tone={toneFor(quote, isBest ? 'good' : 'ink')}
+      className="font-bold leading-[17px]"
+      style={{ fontSize: fittedSize(price, 14, geometry, TICK_SIZE) }}
+    >
+      {price}
+    </CellText>
+  ) : null;
   return (
     <QuoteCell
       accessible
@@ -48,18 +57,14 @@ const PriceCell = memo(function PriceCellView({
       className="items-end px-2 pt-1.5"
       {...{ quote, geometry }}
     >
-      {price ? (
+      {isBest ? (
         <View className="flex-row items-center gap-0.5">
-          {isBest ? <Icon name="check-bold" size={TICK_SIZE} tone="good" /> : null}
-          <CellText
-            tone={toneFor(quote, isBest ? 'good' : 'ink')}
-            className="font-bold leading-[17px]"
-            style={{ fontSize: fittedSize(price, 14, geometry, TICK_SIZE) }}
-          >
-            {price}
-          </CellText>
+          <Icon name="check-bold" size={TICK_SIZE} tone="good" />
+          {unitPrice}
         </View>
-      ) : null}
+      ) : (
+        unitPrice
+      )}
       <CellText
         tone={toneFor(quote, cell ? 'muted' : 'warning')}
         className="text-right leading-[16px]"
@@ -139,7 +144,7 @@ export const LineRow = memo(function LineRowView({
   return (
     <Row {...{ position, isStriped }} style={{ height: row.height }}>
       <Item {...item} isStriped={isStriped} />
-      <View style={{ width: from * geometry.quoteWidth }} />
+      {from > 0 && <View style={{ width: from * geometry.quoteWidth }} />}
       {quotes.slice(from, to).map((quote, index) => (
         <PriceCell
           key={quote.id}
