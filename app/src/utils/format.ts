@@ -5,6 +5,8 @@ export interface Format {
   /** Every digit that the server sent: "€1,234.50", "0,0044 €". */
   money: (amount: Money) => string;
   integer: (count: number) => string;
+  /** "1,200 pc", or the bare number where a product has no unit. */
+  quantity: (count: number, unit: string) => string;
   /** An exact decimal string, without a currency. */
   decimal: (exact: string) => string;
   /** "0.19" as "19%". */
@@ -45,6 +47,7 @@ function createFormat(language: Locale, currency: string, timeZone: string): For
         writeNumber(amount.replace('-', ''), language),
       ),
     integer: count => writeNumber(String(count), language),
+    quantity: (count, unit) => `${writeNumber(String(count), language)} ${unit}`.trim(),
     decimal: exact => writeNumber(exact, language),
     percent: rate => percentage.replace('1', writeNumber(rateToPercent(rate), language)),
     day: day => days.format(new Date(day)),

@@ -1,4 +1,4 @@
-import { bareText, type CategoryNode, type SearchReply } from '@b2b/domain';
+import { bareText, type SearchReply } from '@b2b/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { Text } from '../../../../components/Text';
 import { categoryChosen, type Filters } from '../../../../features/search';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { useListCategoriesQuery } from '../../../../services/categoryApi';
+import { categoryRows } from '../../../catalogueAdmin/categoryRows';
 import { CategoryRow } from './CategoryRow';
 import { ROWS_AT_FIRST, ShortList } from './ShortList';
 
@@ -15,29 +16,14 @@ const MOST_FOUND = 30;
 
 type Counted = SearchReply['facets']['categories'];
 
-interface Placed extends CategoryNode {
-  /** The names above it. */
-  trail: string[];
-}
-
-function placed(nodes: CategoryNode[], trail: string[] = []): Placed[] {
-  return nodes.flatMap(node => [
-    { ...node, trail },
-    ...placed(node.children, [...trail, node.name]),
-  ]);
-}
-
 /** The facet gives the open path with its counts; the whole tree tells what else there is. */
 export function CategoryFilter({ facet }: { facet: Counted }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const chosenId = useAppSelector(state => state.search.filters.category?.id);
   const { data: tree } = useListCategoriesQuery();
-  const all = useMemo(() => placed(tree?.items ?? []), [tree]);
-  const branches = useMemo(
-    () => new Set(all.filter(node => node.children.length > 0).map(node => node.id)),
-    [all],
-  );
+  const all = useMemo(() => categoryRows(tree?.items ?? []), [tree]);
+  const branches = useMemo(() => new Set(all.map(({ parentId }) => parentId)), [all]);
   const [text, setText] = useState('');
   const sought = bareText(text);
   const counted = (id: string | null): Counted[number] | undefined =>
@@ -87,7 +73,7 @@ export function CategoryFilter({ facet }: { facet: Counted }): ReactElement {
           <CategoryRow
             key={node.id}
             name={node.name}
-            trail={node.trail.join(' › ')}
+            trail={node.above.length > 0 ? node.path : undefined}
             count={counted(node.id)?.count}
             icon={iconOf(node.id)}
             chosen={node.id === chosenId}

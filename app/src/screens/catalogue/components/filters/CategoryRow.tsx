@@ -13,7 +13,7 @@ interface CategoryRowProps {
   chosen: boolean;
   onPress: () => void;
   depth?: number;
-  /** The categories above, where the row stands outside the tree. */
+  /** The whole path, where the row stands outside the tree. */
   trail?: string;
   count?: number;
 }

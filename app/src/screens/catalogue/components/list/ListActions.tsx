@@ -69,35 +69,33 @@ export function ListActions({ lines }: { lines: ListLine[] }): ReactElement {
   }
 
   return (
-    <View className="border-t border-line bg-card">
-      <View className="w-full max-w-[680px] gap-2 self-center px-4 py-3">
-        <View className="flex-row items-center justify-between gap-2">
-          <Text variant="label">{t('search.subtotal', { count: ready.length })}</Text>
-          <Text variant="price">{format.money(subtotal)}</Text>
-        </View>
-        {behind > 0 && (
-          <Text role="status" variant="caption">
-            {t('pastedList.staysBehind', { count: behind })}
-            {quotable.length > ready.length && ` ${t('pastedList.asFreeText')}`}
-          </Text>
-        )}
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            label={t('pastedList.addToCart', { count: ready.length })}
-            busy={isLoading}
-            disabled={ready.length === 0 || !online}
-            onPress={addToCart}
-            className="grow px-3"
-          />
-          <Button
-            variant="outlined"
-            label={t('pastedList.requestQuote', { count: quotable.length })}
-            disabled={quotable.length === 0 || isLoading}
-            onPress={askForQuote}
-            className="grow px-3"
-          />
-        </View>
+    <>
+      <View className="flex-row items-center justify-between gap-2">
+        <Text variant="label">{t('search.subtotal', { count: ready.length })}</Text>
+        <Text variant="price">{format.money(subtotal)}</Text>
       </View>
-    </View>
+      {behind > 0 && (
+        <Text role="status" variant="caption">
+          {t('pastedList.staysBehind', { count: behind })}
+          {quotable.length > ready.length && ` ${t('pastedList.asFreeText')}`}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={t('pastedList.addToCart', { count: ready.length })}
+          busy={isLoading}
+          disabled={ready.length === 0 || !online}
+          onPress={addToCart}
+          className="grow px-3"
+        />
+        <Button
+          variant="outlined"
+          label={t('pastedList.requestQuote', { count: quotable.length })}
+          disabled={quotable.length === 0 || isLoading}
+          onPress={askForQuote}
+          className="grow px-3"
+        />
+      </View>
+    </>
   );
 }

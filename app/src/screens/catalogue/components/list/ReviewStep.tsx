@@ -1,11 +1,11 @@
 import { limits, parsePastedList } from '@b2b/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { Chip } from '../../../../components/Chip';
 import { ChipRow } from '../../../../components/ChipRow';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { EmptyState } from '../../../../components/EmptyState';
+import { FormList } from '../../../../components/FormScroll';
 import { ProductPicker } from '../../../../components/ProductPicker';
 import {
   isOffPack,
@@ -36,7 +36,7 @@ export function ReviewStep(): ReactElement {
 
   return (
     <>
-      <ChipRow className="w-full max-w-[680px] self-center py-1.5">
+      <ChipRow className="w-full max-w-[680px] self-center pt-1.5">
         <Chip
           label={t('pastedList.all', { count: lines.length })}
           selected={!singledOut}
@@ -60,7 +60,7 @@ export function ReviewStep(): ReactElement {
           onPress={() => setDiscarding(true)}
         />
       </ChipRow>
-      <FlatList
+      <FormList
         key={String(!singledOut)}
         data={singledOut ? lines.filter(line => singledOut.has(line.number)) : lines}
         keyExtractor={line => String(line.number)}
@@ -69,12 +69,8 @@ export function ReviewStep(): ReactElement {
           <EmptyState icon="check-all" tone="good" title={t('pastedList.allChecked')} />
         }
         initialNumToRender={6}
-        windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerClassName="w-full max-w-[680px] grow gap-2.5 self-center px-4 pb-4"
+        footer={<ListActions lines={lines} />}
       />
-      <ListActions lines={lines} />
       {searched && (
         <ProductPicker
           visible

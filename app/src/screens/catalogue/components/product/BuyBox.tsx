@@ -57,7 +57,7 @@ export function BuyBox({ item, product }: ProductViewProps): ReactElement {
             <Text variant="caption">
               {packSize > 1
                 ? t('product.packs', { count: qty / packSize })
-                : `${format.integer(qty)} ${unit}`}
+                : `${format.integer(qty)} × ${format.money(item.price)}`}
               <Text tone="ink" className="font-bold">
                 {` = ${format.money(lineTotalOf(qty, item.price))}`}
               </Text>
@@ -92,11 +92,13 @@ export function BuyBox({ item, product }: ProductViewProps): ReactElement {
       </View>
       {inCart > 0 && (
         <Notice tone="good" action={{ label: t('product.viewCart'), onPress: open.cart }}>
-          {t('product.inCart', { count: inCart, unit })}
+          {t('product.inCart', { amount: format.quantity(inCart, unit) })}
         </Notice>
       )}
       {!problem && backorder > 0 && (
-        <Notice tone="warning">{t('product.backorder', { count: backorder, unit })}</Notice>
+        <Notice tone="warning">
+          {t('product.backorder', { amount: format.quantity(backorder, unit) })}
+        </Notice>
       )}
     </View>
   );

@@ -29,12 +29,12 @@ export function ProductDetail({ item, product }: ProductViewProps): ReactElement
   const twoColumns = width === undefined ? wide : width >= TWO_COLUMNS_FROM;
   const images = product?.imageUrls ?? (item.thumbnailUrl ? [item.thumbnailUrl] : []);
   const terms = [
-    { label: t('product.fullName'), value: isLongName(item.name) ? item.name : '' },
     { label: t('product.sku'), value: item.sku },
     { label: t('product.brand'), value: item.brand },
     { label: t('product.unit'), value: item.unit },
     { label: t('product.packSize'), value: format.integer(item.packSize) },
     { label: t('product.vat'), value: format.percent(item.vatRate) },
+    { label: t('product.fullName'), value: isLongName(item.name) ? item.name : '' },
   ];
 
   return (

@@ -91,7 +91,7 @@ export function ProductSummary({ item, product }: ProductViewProps): ReactElemen
         <StockBadge state={item.stockState} />
         {product && (
           <Text variant="caption">
-            {t('product.available', { count: product.stockQty, unit: item.unit })}
+            {t('product.available', { amount: format.quantity(product.stockQty, item.unit) })}
           </Text>
         )}
       </View>

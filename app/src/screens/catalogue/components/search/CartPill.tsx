@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Text } from '../../../../components/Text';
 import { useCart } from '../../../../hooks/useCart';
@@ -8,12 +8,16 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useOpen } from '../../../../navigation/useOpen';
 import { shadows } from '../../../../theme/shadows';
 
+/** In a lower window, as on a phone on its side, the pill would cover the results. */
+const LOWEST_WINDOW = 500;
+
 export const CartPill = memo((): ReactElement | null => {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
   const cart = useCart();
-  if (!cart?.lines.length) return null;
+  const { height } = useWindowDimensions();
+  if (!cart?.lines.length || height < LOWEST_WINDOW) return null;
   return (
     <View
       testID="cart-pill"
