@@ -11,7 +11,7 @@ export interface CategoryNode extends Category {
   children: CategoryNode[];
   words: PlacedWord[];
   /** The meanings of the words in its own name. */
-  meanings: Set<string | undefined>;
+  meanings: Set<string>;
 }
 
 const pathText = (node: CategoryNode | undefined): string | undefined =>
