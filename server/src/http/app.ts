@@ -16,7 +16,8 @@ const API_HEADERS = {
 /** The HTTP server without its routes. */
 export async function createApp(settings: Settings): Promise<FastifyInstance> {
   const app = fastify({
-    logger: { level: settings.logLevel },
+    // PostgreSQL's errors quote the row at fault, which may hold a password's hash.
+    logger: { level: settings.logLevel, redact: ['err.detail', 'err.where'] },
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy ?? false,
     bodyLimit: limits.jsonBytes,
