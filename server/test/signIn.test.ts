@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../src/clock';
 import { PASSWORD, Person, supplierForm } from './support/people';
 import { startEmptySite, startSite, travelTo } from './support/site';
@@ -139,6 +139,21 @@ describe('passwords', () => {
     await buyer.call('getProfile');
     await expect(refresh(elsewhere)).rejects.toThrow('401');
     await logIn(buyer, password);
+  });
+
+  it('keep a reset that lands while the old one is being changed', async () => {
+    // A rate limit keeps the site to one process, whose next write the test can hold back.
+    const site = await startSite({ RATE_LIMIT_PER_MINUTE: '1000' });
+    const { admin, buyer } = await site.staff.addCustomer();
+    const { token } = await admin.call('createResetLink', { params: { id: buyer.member.id } });
+    const { db } = site.server;
+    vi.spyOn(db, 'transact').mockImplementationOnce(async work => {
+      await site.guest.call('resetPassword', { body: { token, password } });
+      return db.transact(work);
+    });
+    const body = { currentPassword: PASSWORD, password: 'known to somebody else' };
+    expect((await buyer.refusal('changePassword', { body })).status).toBe(422);
+    await site.guest.call('logIn', { body: { email: buyer.member.email, password } });
   });
 
   it('reset by a link that works once and ends every sign-in', async () => {

@@ -2,6 +2,7 @@ import type { Tokens } from '@b2b/domain';
 import type { Database, Transaction } from '../database/types';
 import { invalidField, Refusal } from '../http/refusal';
 import type { Caller } from './caller';
+import { readMember } from './members';
 import { hashPassword, isPassword } from './secrets';
 import { endSignInsOf, startSignIn } from './signIns';
 import { passwordAllowances, throttled } from './throttle';
@@ -11,12 +12,17 @@ interface Credentials {
   password: string;
 }
 
+interface Identity {
+  id: string;
+  passwordHash: string;
+}
+
 /** The active member with these credentials, if there is one. */
 function identify(
   db: Database,
   { email, password }: Credentials,
   address: string,
-): Promise<{ id: string; passwordHash: string } | undefined> {
+): Promise<Identity | undefined> {
   return throttled(db, passwordAllowances(email, address), async () => {
     const member = await db.query
       .selectFrom('members')
@@ -28,6 +34,17 @@ function identify(
   });
 }
 
+/** Holds the member: a reset or a deactivation may have landed while their password was checked. */
+async function isStillValid(tx: Transaction, { id, passwordHash }: Identity): Promise<boolean> {
+  await tx.lock('members', [id]);
+  const current = await tx.query
+    .selectFrom('members')
+    .select(['passwordHash', 'active'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return current.active && current.passwordHash === passwordHash;
+}
+
 export async function logIn(
   db: Database,
   credentials: Credentials,
@@ -36,16 +53,7 @@ export async function logIn(
   const member = await identify(db, credentials, address);
   if (!member) throw new Refusal('no_access');
   return db.transact(async tx => {
-    // A reset or a deactivation may have landed while the password was being checked.
-    await tx.lock('members', [member.id]);
-    const current = await tx.query
-      .selectFrom('members')
-      .select(['passwordHash', 'active'])
-      .where('id', '=', member.id)
-      .executeTakeFirstOrThrow();
-    if (!current.active || current.passwordHash !== member.passwordHash) {
-      throw new Refusal('no_access');
-    }
+    if (!(await isStillValid(tx, member))) throw new Refusal('no_access');
     return startSignIn(tx, member.id);
   });
 }
@@ -66,16 +74,13 @@ export async function changePassword(
   change: { currentPassword: string; password: string },
   address: string,
 ): Promise<void> {
-  const { email } = await db.query
-    .selectFrom('members')
-    .select('email')
-    .where('id', '=', caller.id)
-    .executeTakeFirstOrThrow();
-  if (!(await identify(db, { email, password: change.currentPassword }, address))) {
-    throw invalidField('currentPassword', { kind: 'wrong_password' });
-  }
+  const { email } = await readMember(db, caller.id);
+  const wrongPassword = invalidField('currentPassword', { kind: 'wrong_password' });
+  const member = await identify(db, { email, password: change.currentPassword }, address);
+  if (!member) throw wrongPassword;
   const passwordHash = await hashPassword(change.password);
   await db.transact(async tx => {
+    if (!(await isStillValid(tx, member))) throw wrongPassword;
     await replacePassword(tx, caller.id, passwordHash, caller.signInId);
     await tx.query.deleteFrom('resetLinks').where('memberId', '=', caller.id).execute();
   });
