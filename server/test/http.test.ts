@@ -58,6 +58,15 @@ describe('the API', () => {
     expect([response.status, (await response.json()).code]).toEqual([status, code]);
   });
 
+  it('takes an empty query parameter as not given', async () => {
+    const { buyer } = await site.staff.addCustomer();
+    await buyer.order([await site.staff.addProduct({ brand: 'Korvik' }), 1]);
+    const headers = { authorization: `Bearer ${buyer.tokens!.accessToken}` };
+    for (const path of ['/products?q=&categoryId=&brand=&page=', '/orders?state=&scope=mine']) {
+      expect(await (await get(path, { headers })).json()).toMatchObject({ total: 1, page: 1 });
+    }
+  });
+
   it('describes every endpoint in OpenAPI', async () => {
     const { paths } = await (await get('/openapi.json')).json();
     const operations = Object.values(paths).flatMap(methods => Object.values(methods as object));
@@ -112,5 +121,12 @@ describe('throttling', () => {
     for (let failure = 0; failure < 10; failure++) await tryFrom('203.0.113.7', 'a guess');
     expect((await tryFrom('203.0.113.7', PASSWORD)).status).toBe(429);
     expect((await tryFrom('198.51.100.2', PASSWORD)).status).toBe(status);
+  });
+
+  it("never counts what a stranger types against a member's own address", async () => {
+    const { guest, staff } = await startSite();
+    const body = { email: `${staff.member.email} 127.0.0.1`, password: 'a guess' };
+    for (let failure = 0; failure < 10; failure++) await guest.refusal('logIn', { body });
+    await expect(staff.signIn()).resolves.toBeUndefined();
   });
 });

@@ -6,6 +6,7 @@ import { digest } from './secrets';
 
 /** After `tries` failures in a row for this subject, one more is allowed per `pauseMs`. */
 interface Allowance {
+  /** Typed text comes last, so that it cannot spell another subject. */
   subject: string;
   tries: number;
   pauseMs: number;
@@ -19,8 +20,8 @@ export const FAILURES_REMEMBERED_MS = DAY_MS;
  */
 export function passwordAllowances(email: string, address: string): Allowance[] {
   return [
-    { subject: `password ${email}`, tries: 100, pauseMs: MINUTE_MS },
-    { subject: `password ${email} ${address}`, tries: 10, pauseMs: 5 * MINUTE_MS },
+    { subject: `password of ${email}`, tries: 100, pauseMs: MINUTE_MS },
+    { subject: `password from ${address} of ${email}`, tries: 10, pauseMs: 5 * MINUTE_MS },
   ];
 }
 

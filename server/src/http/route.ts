@@ -44,6 +44,12 @@ function parse(schema: z.ZodType | undefined, input: unknown): unknown {
   return checked.value;
 }
 
+/** A parameter that is left empty, as in `?state=&page=`, is not given. */
+function queryOf(request: FastifyRequest): object {
+  const parameters = Object.entries(request.query as object);
+  return Object.fromEntries(parameters.filter(([, value]) => value !== ''));
+}
+
 /** A path whose id is malformed names nothing. */
 export function idsIn(request: FastifyRequest): Record<string, string> {
   const params = Object.entries(request.params as Record<string, string>);
@@ -61,7 +67,7 @@ export function route<E extends Endpoint>(
       config: { access: endpoint.access },
       async handler(request) {
         const params = idsIn(request);
-        const query = parse(endpoint.query, request.query);
+        const query = parse(endpoint.query, queryOf(request));
         const upload = endpoint.uploadBytes && (await readUpload(request, endpoint.uploadBytes));
         const body = parse(endpoint.body, upload ? upload.fields : request.body);
         const file = upload ? upload.file : undefined;
