@@ -5,7 +5,7 @@ import { quantityProblem } from './quantity';
 import { lineTotalOf, totalsOf } from './totals';
 
 /** Enough of a product to draw its line before the server has priced it. */
-export type CartProduct = Pick<
+type CartProduct = Pick<
   CartLine,
   'sku' | 'name' | 'unit' | 'packSize' | 'unitPrice' | 'priceSource' | 'vatRate' | 'thumbnailUrl'
 > & { productId: string; outOfStock: boolean };
@@ -87,7 +87,8 @@ export function withEdits(
   };
 }
 
-const comparedFields = [
+/** What a buyer must have seen of a line before ordering it. */
+export const comparedFields = [
   'qty',
   'unitPrice',
   'vatRate',

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { Person } from './support/people';
+import { ask, offer } from './support/rfqs';
 import { startSite } from './support/site';
 
 let staff: Person;
@@ -79,6 +80,15 @@ describe('placing an order', () => {
       body: { addressId: buyer.addressId, fingerprint },
     });
     expect(order.backorderLineCount).toBe(0);
+  });
+
+  it('does not ask about lines that only changed places', async () => {
+    const { buyer } = await staff.addCustomer();
+    const [first, second] = [await staff.addProduct(), await staff.addProduct()];
+    await buyer.setLine(first.id, 1);
+    const { fingerprint } = await buyer.setLine(second.id, 2);
+    await buyer.setLine(first.id, 0);
+    expect(await buyer.setLine(first.id, 1)).toMatchObject({ fingerprint });
   });
 
   it('refuses an empty cart, an archived line, a broken pack and a foreign address', async () => {
@@ -198,6 +208,16 @@ describe('fulfilment', () => {
     ]);
   });
 
+  it('leaves the shelf empty, and only open backorders, when more ships than was counted', async () => {
+    const { buyer } = await staff.addCustomer();
+    const product = await staff.addProduct({ stockQty: 2 });
+    const { id } = await buyer.order([product, 6]);
+    await buyer.order([product, 1]);
+    await advance(id, 'confirmed');
+    await advance(id, 'shipped', 'JD0147');
+    expect(await stockOf(product)).toEqual({ onHand: 0, stockQty: -1 });
+  });
+
   it('gives the stock back on cancelling', async () => {
     const { buyer } = await staff.addCustomer();
     const product = await staff.addProduct({ stockQty: 10 });
@@ -232,6 +252,25 @@ it("reorders what is still sold, at today's prices and packs", async () => {
   expect(cart).toEqual(await buyer.call('getCart'));
   expect(skipped).toEqual([{ sku: gone.sku, name: gone.name }]);
   expect(adjusted).toMatchObject([{ sku: repacked.sku, qty: 12 }]);
+});
+
+it('reorders a product that was both quoted and not as one line', async () => {
+  const { buyer } = await staff.addCustomer();
+  const product = await staff.addProduct();
+  const rfq = await ask(buyer, [
+    [product, 4],
+    ['Bracket', 1],
+    ['Hinge', 1],
+  ]);
+  const quote = await offer(staff, rfq, ['7', '1', '1']);
+  await buyer.call('acceptQuote', { params: { id: quote.id } });
+  const order = await buyer.order([product, 4]);
+  await edit(product, { packSize: 10 });
+  expect(await buyer.call('reorder', { params: { id: order.id } })).toMatchObject({
+    cart: { lines: [{ qty: 10 }] },
+    adjusted: [{ qty: 10 }],
+    skipped: [{ name: 'Bracket' }, { name: 'Hinge' }],
+  });
 });
 
 it("lists a buyer's own orders, and the company's for an admin", async () => {

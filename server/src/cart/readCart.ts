@@ -2,6 +2,7 @@ import {
   backordersOf,
   type Cart,
   type CartLine,
+  comparedFields,
   lineTotalOf,
   needsApproval,
   type QuoteReference,
@@ -79,18 +80,12 @@ function toLine(row: LineRow, backorderQty: number, priceOf: PriceOf): CartLine 
   };
 }
 
+/** Changes exactly when `cartChanges` has something to show, so not with the order of the lines. */
 function fingerprintOf(lines: readonly CartLine[]): string {
-  const seen = lines.map(line => [
-    line.productId,
-    line.quoteId,
-    line.qty,
-    line.unitPrice,
-    line.vatRate,
-    line.packSize,
-    line.backorderQty,
-    line.archived,
-  ]);
-  return digest(seen.join(';'));
+  const seen = lines.map(line =>
+    [line.productId, line.quoteId, ...comparedFields.map(field => line[field])].join(),
+  );
+  return digest(seen.sort().join(';'));
 }
 
 export async function readCart(db: Queryable, caller: Caller): Promise<Cart> {

@@ -18,8 +18,9 @@ interface Movement {
   reserved: number;
 }
 
-const applyMovement = prepared(({ query }, args: Movement & { seq: number }) =>
-  query
+const applyMovement = prepared(({ query }, args: Movement & { seq: number }) => {
+  const onHand = sql`"onHand" + ${args.onHand} * ordered.qty`;
+  return query
     .updateTable('products')
     .from(
       query
@@ -30,12 +31,13 @@ const applyMovement = prepared(({ query }, args: Movement & { seq: number }) =>
         .as('ordered'),
     )
     .set({
-      onHand: sql`"onHand" + ${args.onHand} * ordered.qty`,
+      // Goods may ship before anyone has counted them in, which leaves the shelf empty.
+      onHand: sql`case when ${onHand} < 0 then 0 else ${onHand} end`,
       reserved: sql`reserved + ${args.reserved} * ordered.qty`,
     })
     .whereRef('products.id', '=', 'ordered.productId')
-    .returning(['id', 'onHand', 'reserved', 'lowStockAt']),
-);
+    .returning(['id', 'onHand', 'reserved', 'lowStockAt']);
+});
 
 const updateBackorder = prepared(
   ({ query }, args: { seq: number; position: number; backorderQty: number }) =>
