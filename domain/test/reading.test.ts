@@ -37,6 +37,8 @@ describe('a column of amounts', () => {
     ['-', 'unreadable'],
     ['5 kg', 'unreadable'],
     ['12 50', 'unreadable'],
+    ['12€50', 'unreadable'],
+    ['12 EUR 500', 'unreadable'],
     ['1.2.3', 'unreadable'],
     ['5%', 'unreadable'],
     ['1e999', 'unreadable'],
@@ -78,6 +80,8 @@ it('reads counts, which are never fractions', () => {
   expect(read(countColumn, '1.234', '2.000', '2,5')).toEqual(['1234', '2000', 'unreadable']);
   expect(read(countColumn, '2.000', '12.0')).toEqual(['2', '12']);
   expect(read(countColumn, '2.000', '12')).toEqual(['ambiguous', '12']);
+  expect(read(countColumn, '1.234', '2.000')).toEqual(['1234', '2000']);
+  expect(read(countColumn, '1.500', '0.000', '2.000')).toEqual(['unreadable', '0', '2']);
 });
 
 describe('a column of dates', () => {

@@ -150,6 +150,11 @@ describe('a file as a spreadsheet saves it', () => {
       { encoding: 'utf-16' },
     ],
     ['look-alike letters and spaces', windows.normalize('NFD').replaceAll(' ', '\u00a0')],
+    [
+      'a separator after every row',
+      'sku,name,price,stock\n007,Öl – 5 €,1234.5,2500,\nV-2,Rag,8.5,3,',
+    ],
+    ['a title that names some columns', `Code;AC-1;Brand;Korvik\n${windows}`],
     ['old Mac line ends', windows.replaceAll('\n', '')],
     ['a repeated header', windows.replace('V-2', 'sku;name;listPrice;stockQty\nV-2')],
     [
@@ -185,6 +190,7 @@ describe('a file with problems', () => {
     ['B,Bad,2,,0', 'packSize', 'too_small'],
     [`B,Bad,2,,,${'a > '.repeat(8)}z`, 'category', 'too_deep'],
     ['B,Bad,2,,,,50', null, 'extra_cells'],
+    ['B,Bad,2,50,,,', null, 'extra_cells'],
     ['B,"Bad,2\nC,Next,3', null, 'broken_quotes'],
   ])('is refused whole for the row %j', async (line, column, kind) => {
     const file = `sku,name,price,vat,pack,category\nGOOD,Good,1,,,Unwanted\n${line}`;
@@ -204,6 +210,12 @@ describe('a file with problems', () => {
     expect(placesOf(await preview(iconv.encode('sku,name\nE,x', 'utf-16')))).toEqual([
       [1, null, 'encoding'],
     ]);
+  });
+
+  it('drops no rows above a later header that names more columns', async () => {
+    const report = await preview('sku,name,price\nJ-1,One,1\nsku,name,price,stock\nJ-2,Two,2,5');
+    expect(report.rows[0].values.sku).toBe('J-1');
+    expect(report.problems[0]).toMatchObject({ row: 4, kind: 'extra_cells' });
   });
 
   it('stops at a quotation mark that swallows the rest of a long file', async () => {
@@ -271,9 +283,16 @@ describe('the preview', () => {
     expect(await stored('P-1')).toBeUndefined();
   });
 
+  it('takes no amount of money for a VAT rate or a count', async () => {
+    const { columns } = await preview('sku;name;Preis in €;MwSt €;Stock (EUR)\nP-3;Peg;10;1,90;50');
+    expect(columns).toMatchObject({ listPrice: 'Preis in €', vatPercent: null, stockQty: null });
+  });
+
   it('leaves out a column on request, and asks which of two is meant', async () => {
     const twoPrices = 'sku,name,price,Price\nP-2,Peg,1,2';
     expect(placesOf(await preview(twoPrices))).toEqual([[1, 'listPrice', 'column_ambiguous']]);
+    const inEuros = await preview(twoPrices.replace('Price', 'Price (EUR)'));
+    expect(placesOf(inEuros)).toEqual([[1, 'listPrice', 'column_ambiguous']]);
     const report = await preview(twoPrices, { columns: { name: null, listPrice: null } });
     expect(placesOf(report)).toEqual([[1, null, 'nothing_to_import']]);
   });

@@ -12,6 +12,9 @@ const CURRENCY = new RegExp(
   `[A-Z]{0,2}\\$|[€£¥₹₩₺₪₴₦₽฿]|${CURRENCY_CODES.replace(/ /g, '|')}|[Ee]uro?|kr\\.?|Fr\\.|zł|Kč`,
 );
 
+/** Dropping the sign from "12€50" would leave 1250. */
+const CURRENCY_AMID_DIGITS = new RegExp(`\\d\\s*(?:${CURRENCY.source})\\s*\\d`);
+
 /** Groups of three, or the Indian 12,34,567. A grouped number never starts with 0. */
 function spelling(decimalMark: string, groupMark: string): RegExp {
   const grouped = `[1-9]\\d{0,2}(?:[${groupMark} '’]\\d{3})+|[1-9]\\d?(?:${groupMark}\\d{2})+${groupMark}\\d{3}`;
@@ -32,6 +35,7 @@ function valueOf(pattern: RegExp, sign: string, digits: string): string | null {
 function candidatesOf(cell: string, unit?: RegExp): Candidates {
   if (cell.length > LONGEST_NUMBER) return [null, null];
   if (/^(0|[1-9]\d*)$/.test(cell)) return [cell, cell];
+  if (CURRENCY_AMID_DIGITS.test(cell)) return [null, null];
   const bare = (unit ? cell.replace(unit, '') : cell).replace(/\s+/g, ' ').trim();
   const negative = /^[-−–] ?(.*)$|^\((.*)\)$|^(.*\d)-$/.exec(bare);
   const digits = negative ? (negative[1] ?? negative[2] ?? negative[3]) : bare.replace(/^\+/, '');
@@ -49,11 +53,7 @@ export function percentColumn(): ColumnReader {
   return new ColumnReader(cell => candidatesOf(cell, /%$/));
 }
 
-/** Whole numbers. "1,234" can only be 1234 here, but "1,000" may still be 1. */
+/** Whole numbers. On its own "1,234" can only be 1234 here, but "1,000" may still be 1. */
 export function countColumn(): ColumnReader {
-  const ifWhole = (value: string | null): string | null => (value?.includes('.') ? null : value);
-  return new ColumnReader(cell => {
-    const [withPoint, withComma] = candidatesOf(cell);
-    return [ifWhole(withPoint), ifWhole(withComma)];
-  });
+  return new ColumnReader(candidatesOf, value => !value.includes('.'));
 }

@@ -27,7 +27,8 @@ export interface ColumnRule {
   damageOf?(cell: string): ImportProblemKind | false;
 }
 
-export interface Spelling {
+interface Spelling {
+  isMoney?: true;
   newReader(): ColumnReader;
   unreadable: ImportProblemKind;
   ambiguous: ImportProblemKind;
@@ -39,7 +40,7 @@ export type ValuesOf<Rules extends Record<string, ColumnRule>> = {
 } & { sku: string };
 
 const number = { unreadable: 'number', ambiguous: 'ambiguous_number' } as const;
-const amount: Spelling = { ...number, newReader: amountColumn };
+const amount: Spelling = { ...number, newReader: amountColumn, isMoney: true };
 const percent: Spelling = { ...number, newReader: percentColumn };
 const count: Spelling = { ...number, newReader: countColumn, unreadable: 'whole_number' };
 const day: Spelling = { newReader: dayColumn, unreadable: 'date', ambiguous: 'ambiguous_date' };

@@ -1,4 +1,5 @@
 import type { ColumnChoices, ImportColumn } from '@b2b/domain';
+import type { ColumnRule } from './columns';
 import type { ProblemList } from './ProblemList';
 import { type CsvRecord, recordBatches } from './records';
 
@@ -6,16 +7,33 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED = 50;
 
 /** Each column's names as `headerKey` spells them, best first. */
-export type HeaderNames = ReadonlyMap<ImportColumn, readonly string[]>;
+type HeaderNames = ReadonlyMap<ImportColumn, readonly string[]>;
 
-/** Ignores case, accents, spacing and punctuation, and a note such as "(EUR, net)" at the end. */
-export function headerKey(header: string): string {
-  return header
-    .toLowerCase()
-    .normalize('NFKD')
+const CURRENCY = /\p{Sc}|(?<!\p{L})(eur|usd|gbp|chf)(?!\p{L})/gu;
+const IN_MONEY = '¤';
+
+/**
+ * Ignores case, accents, spacing and punctuation, and a note such as "(net)" at the end. Every
+ * currency is spelled alike.
+ */
+function headerKey(header: string): string {
+  const text = header.toLowerCase().normalize('NFKD');
+  const withoutCurrency = text.replace(CURRENCY, ' ');
+  const key = withoutCurrency
     .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
-    .replace(/( (in|eur|usd|gbp|chf|net|netto|excl vat|ex vat)){1,3} ?$/, '')
+    .replace(/( (in|net|netto|excl vat|ex vat)){1,3} ?$/, '')
     .replace(/[ \p{M}]/gu, '');
+  return withoutCurrency === text ? key : key + IN_MONEY;
+}
+
+/** Only a price may name a currency: "VAT (EUR)" is no rate, and "Stock (EUR)" no count. */
+export function headerNamesOf(rules: readonly [ImportColumn, ColumnRule][]): HeaderNames {
+  return new Map(
+    rules.map(([column, { otherNames, spelling }]) => {
+      const keys = [column, ...otherNames.split(',')].map(headerKey);
+      return [column, spelling?.isMoney ? keys.flatMap(key => [key, key + IN_MONEY]) : keys];
+    }),
+  );
 }
 
 interface HeaderGuess {
@@ -39,6 +57,18 @@ function guessHeader(text: string, delimiter: string, knownKeys: Set<string>): H
   });
 }
 
+/** Where exports were joined, a later header may name more columns, but the data starts earlier. */
+function firstLike(
+  best: HeaderGuess,
+  guesses: readonly HeaderGuess[],
+  skuKeys: readonly string[] = [],
+): HeaderGuess {
+  const skuKeyOf = ({ record }: HeaderGuess): string | undefined =>
+    record.cells.map(headerKey).find(key => skuKeys.includes(key));
+  const skuKey = skuKeyOf(best);
+  return (skuKey && guesses.find(guess => skuKeyOf(guess) === skuKey)) || best;
+}
+
 /**
  * The header is the row with most names that we know, under whichever delimiter shows them. Where
  * no row has two, it is the first that is as wide as the table, which passes over titles.
@@ -51,11 +81,16 @@ export function findHeader(
   const chosenKeys = Object.values(chosen).map(header => headerKey(header ?? ''));
   const knownKeys = new Set([...names.values(), chosenKeys].flat().filter(Boolean));
   const guesses = DELIMITERS.flatMap(delimiter => guessHeader(text, delimiter, knownKeys));
-  const [bestKnown] = guesses.filter(guess => guess.known >= 2).sort((a, b) => b.known - a.known);
+  const likely = guesses.filter(guess => guess.known >= 2);
+  const [best] = likely.toSorted((a, b) => b.known - a.known);
+  if (best) {
+    const rivals = likely.filter(guess => guess.delimiter === best.delimiter);
+    return firstLike(best, rivals, names.get('sku'));
+  }
   const [widest] = guesses
     .filter(({ record, known, width }) => filledCells(record) + known >= width)
     .sort((a, b) => b.width - a.width);
-  return bestKnown ?? widest;
+  return widest;
 }
 
 /** Gives every header a name of its own, by which a column can be chosen. */
@@ -94,7 +129,9 @@ export function mapColumns(
     const key = ownKeys.find(candidate => keys.includes(candidate));
     if (chosen[column] !== undefined || key === undefined) continue;
     const position = keys.indexOf(key);
-    if (keys.lastIndexOf(key) === position) positions.set(column, position);
+    const spellings = [key, key + IN_MONEY].filter(spelling => ownKeys.includes(spelling));
+    if (keys.filter(other => spellings.includes(other)).length === 1)
+      positions.set(column, position);
     else problems.add({ kind: 'column_ambiguous', row, column, value: cells[position] });
   }
   return positions;

@@ -18,45 +18,77 @@ export interface Table {
   columns: MappedColumn[];
 }
 
+interface SurveyedTable extends Table {
+  /** The header's count, or more where every row ends on a separator. */
+  usualCells: number;
+}
+
 export type Row<Values> = Values & { row: number };
 
 /** Skips the header wherever it comes again, as it does where exports were joined. */
-async function* dataBatches({ text, delimiter, header }: Table): AsyncGenerator<CsvRecord[]> {
+async function* dataBatches({
+  text,
+  delimiter,
+  header,
+  width,
+}: Table): AsyncGenerator<CsvRecord[]> {
+  const names = header.cells.slice(0, width);
+  // The length first, so that a short row costs little under a very wide header.
   const isData = ({ row, cells }: CsvRecord): boolean =>
-    row > header.row && header.cells.some((name, position) => name !== (cells[position] ?? ''));
+    row > header.row && (cells.length < width || names.some((name, at) => name !== cells[at]));
   for (const batch of recordBatches(text, delimiter)) {
     yield batch.filter(isData);
     await letOthersRun();
   }
 }
 
-/** Shows each reader its whole column, and reports a table that is empty or too long. */
-async function survey(table: Table, problems: ProblemList): Promise<void> {
+/**
+ * Shows each reader its whole column, and reports a table that is empty or too long. Gives the
+ * fewest cells that a row has.
+ */
+async function survey(table: Table, problems: ProblemList): Promise<number> {
   let last: CsvRecord | undefined;
+  let fewestCells = Infinity;
   for await (const batch of dataBatches(table)) {
     for (const { position, reader } of table.columns) {
       if (reader) for (const { cells } of batch) reader.observe(cells[position] ?? '');
     }
+    for (const { cells } of batch) fewestCells = Math.min(fewestCells, cells.length);
     last = batch.at(-1) ?? last;
   }
   if (!last) problems.add({ kind: 'no_rows' });
   else if (last.fault === 'too_many_rows')
     problems.add({ kind: last.fault, limit: limits.csvRows });
+  return fewestCells;
 }
 
-function shapeProblem({ cells, fault }: CsvRecord, table: Table): Finding | undefined {
+/** An unquoted "8,50" shifts the rest of its row, which shows only as an extra empty cell. */
+function splitNumberIn(cells: string[], { delimiter, columns }: Table): string | undefined {
+  if (delimiter !== ',') return undefined;
+  return columns
+    .map(({ position, reader }) => (reader ? cells.slice(position, position + 2).join() : ''))
+    .find(pair => /^[^,]*\d,\d[^,]*$/.test(pair));
+}
+
+function shapeProblem({ cells, fault }: CsvRecord, table: SurveyedTable): Finding | undefined {
   const undecoded = cells.findIndex(cell => UNDECODED.test(cell));
   if (undecoded >= 0) {
     const column = table.columns.find(({ position }) => position === undecoded)?.column;
     return { kind: 'encoding', column, value: cells[undecoded] };
   }
   if (fault) return { kind: fault };
-  const extra = cells.slice(table.header.cells.length).find(Boolean);
+  const extra =
+    cells.slice(table.header.cells.length).find(Boolean) ??
+    (cells.length > table.usualCells ? splitNumberIn(cells, table) : undefined);
   return extra === undefined ? undefined : { kind: 'extra_cells', value: extra };
 }
 
 /** Adds the row's problems to the list, and gives nothing if it has any. */
-function readRow(record: CsvRecord, table: Table, problems: ProblemList): object | undefined {
+function readRow(
+  record: CsvRecord,
+  table: SurveyedTable,
+  problems: ProblemList,
+): object | undefined {
   const { row, cells } = record;
   const misshapen = shapeProblem(record, table);
   if (misshapen) return void problems.add({ ...misshapen, row });
@@ -89,7 +121,8 @@ export async function readRows<Values>(
   table: Table,
   problems: ProblemList,
 ): Promise<{ rows: Row<Values>[]; preview: ImportReport['rows'] }> {
-  await survey(table, problems);
+  const usualCells = Math.max(table.header.cells.length, await survey(table, problems));
+  const surveyed = { ...table, usualCells };
   const isReadable = problems.count === 0;
   const rows: Row<Values>[] = [];
   const preview: ImportReport['rows'] = [];
@@ -98,7 +131,7 @@ export async function readRows<Values>(
     preview.push(...previewed.map(record => previewOf(record, table)));
     if (!isReadable) break;
     for (const record of batch) {
-      const row = readRow(record, table, problems);
+      const row = readRow(record, surveyed, problems);
       if (row) rows.push(row as Row<Values>);
     }
   }

@@ -2,7 +2,7 @@ import type { ColumnChoices, ImportColumn, ImportReport } from '@b2b/domain';
 import iconv from 'iconv-lite';
 import { invalidField } from '../http/refusal';
 import type { ColumnRule } from './columns';
-import { distinctHeaders, findHeader, headerKey, mapColumns } from './headers';
+import { distinctHeaders, findHeader, headerNamesOf, mapColumns } from './headers';
 import { MappedColumn } from './MappedColumn';
 import type { ProblemList } from './ProblemList';
 import { readRows, type Row, UNDECODED } from './readRows';
@@ -36,9 +36,7 @@ export async function readSheet<Values>(
 ): Promise<Sheet<Values>> {
   const text = decode(upload);
   const rules = Object.entries(format.rules) as [ImportColumn, ColumnRule][];
-  const names = new Map(
-    rules.map(([column, rule]) => [column, [column, ...rule.otherNames.split(',')].map(headerKey)]),
-  );
+  const names = headerNamesOf(rules);
   const found = findHeader(text, names, upload.columns);
   if (!found) {
     problems.add({ kind: 'no_rows' });
