@@ -44,9 +44,13 @@ export interface FieldProblem extends Problem {
   message: string;
 }
 
+/** Fills each `{{name}}` of an English text. */
+export function fillIn(text: string, values: object = {}): string {
+  return text.replace(/{{(\w+)}}/g, (_, name: string) => String(Reflect.get(values, name)));
+}
+
 export function fieldProblem(path: string, problem: Problem): FieldProblem {
-  const message = problemMessages[problem.kind].replace('{{limit}}', String(problem.limit));
-  return { path, ...problem, message };
+  return { path, ...problem, message: fillIn(problemMessages[problem.kind], problem) };
 }
 
 /** Options for zod's `refine` that report a failed check as the given kind. */
@@ -81,7 +85,7 @@ function problemOf(issue: z.core.$ZodIssue): Problem {
   }
 }
 
-export type Checked<Value> = { ok: true; value: Value } | { ok: false; problems: FieldProblem[] };
+type Checked<Value> = { ok: true; value: Value } | { ok: false; problems: FieldProblem[] };
 
 /** Parses input for a form or a route, giving the first problem of each field. */
 export function check<Schema extends z.ZodType>(

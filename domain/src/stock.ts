@@ -1,7 +1,7 @@
 export const stockStates = ['in_stock', 'low', 'out'] as const;
 export type StockState = (typeof stockStates)[number];
 
-export interface StockLevel {
+interface StockLevel {
   /** The count on the shelf. */
   onHand: number;
   /** The part of it that submitted and confirmed orders have claimed. */
@@ -19,7 +19,7 @@ export function stockStateOf(level: StockLevel & { lowStockAt: number }): StockS
   return stockQty <= level.lowStockAt ? 'low' : 'in_stock';
 }
 
-export interface StockDemand {
+interface StockDemand {
   productId: string | null;
   qty: number;
   stockQty: number;

@@ -20,7 +20,7 @@ export const itemColumns = [
   'coverImageId',
 ] as const;
 
-export type ItemRow = Pick<Selectable<Tables['products']>, (typeof itemColumns)[number]>;
+type ItemRow = Pick<Selectable<Tables['products']>, (typeof itemColumns)[number]>;
 
 export function thumbnailUrlOf(imageId: string | null): string | null {
   return imageId && `/images/${imageId}/thumbnail`;

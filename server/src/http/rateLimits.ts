@@ -7,7 +7,7 @@ import { Refusal } from './refusal';
 const BAD_TOKENS_PER_MINUTE = 300;
 
 /** Counts a request, and gives a refusal once there have been too many. */
-export type Limiter = (request: FastifyRequest) => Promise<Refusal | null>;
+type Limiter = (request: FastifyRequest) => Promise<Refusal | null>;
 
 function limiter(app: FastifyInstance, options: CreateRateLimitOptions): Limiter {
   const count = app.createRateLimit({ timeWindow: MINUTE_MS, ...options });

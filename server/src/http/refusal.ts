@@ -4,6 +4,8 @@ import {
   type ErrorReply,
   type FieldProblem,
   fieldProblem,
+  fillIn,
+  MEGABYTE,
   type Problem,
 } from '@b2b/domain';
 
@@ -14,9 +16,7 @@ export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     readonly details?: Record<string, unknown>,
-    message: string = errorCodes[code][1].replace(/{{(\w+)}}/g, (_, name: string) =>
-      String(details?.[name]),
-    ),
+    message: string = fillIn(errorCodes[code][1], details),
   ) {
     super(message);
     this.status = errorCodes[code][0];
@@ -47,7 +47,7 @@ export function fieldTaken(code: ErrorCode, path: string): Refusal {
 }
 
 export function tooLarge(limitBytes: number): Refusal {
-  return new Refusal('body_too_large', { megabytes: limitBytes / 1024 / 1024 });
+  return new Refusal('body_too_large', { megabytes: limitBytes / MEGABYTE });
 }
 
 export function found<Value>(value: Value | null | undefined): Value {

@@ -1,4 +1,4 @@
-import { type ImportProblem, importProblemMessages, type ImportReport } from '@b2b/domain';
+import { fillIn, type ImportProblem, importProblemMessages, type ImportReport } from '@b2b/domain';
 
 const PROBLEMS_LISTED = 100;
 const SHOWN_LENGTH = 200;
@@ -19,9 +19,7 @@ function describe(finding: Finding, columns: ImportReport['columns']): ImportPro
     column && `column ${header ?? column}`,
     value && `"${value}"`,
   ];
-  const cause = importProblemMessages[finding.kind].replace(/{{(\w+)}}/g, (_, name) =>
-    String(finding[name as keyof Finding]),
-  );
+  const cause = fillIn(importProblemMessages[finding.kind], finding);
   const message = `${place.filter(Boolean).join(', ')}: ${cause}`;
   return { ...finding, row, column, header, value, message };
 }

@@ -1,7 +1,7 @@
 import { type ContractTerm, type Day, skuKeyOf } from '@b2b/domain';
 import type { Queryable, Transaction } from '../database/types';
 import { readTerms } from '../pricing/ownPrices';
-import { lockPriceList, priceListIdOf, saveTerms } from '../pricing/priceLists';
+import { lockPriceList, priceListIdOf, type ProductTerm, saveTerms } from '../pricing/priceLists';
 import { batchesOf } from './batches';
 import { priceRules, type ValuesOf } from './columns';
 import type { ProblemList } from './ProblemList';
@@ -12,7 +12,6 @@ import type { Importer, Plan } from './runImport';
 
 type PriceValues = ValuesOf<typeof priceRules>;
 type PriceRow = Row<PriceValues>;
-type ProductTerm = ContractTerm & { productId: string };
 
 /** The row laid over the stored term with the same start, or nothing if that gives no valid term. */
 function termOf(

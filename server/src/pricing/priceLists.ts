@@ -15,7 +15,7 @@ import type { Queryable, Transaction } from '../database/types';
 import { found, invalidField } from '../http/refusal';
 import { readTerms } from './ownPrices';
 
-type ProductTerm = ContractTerm & { productId: string };
+export type ProductTerm = ContractTerm & { productId: string };
 
 export async function priceListIdOf(
   { query }: Queryable,
