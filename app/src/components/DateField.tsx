@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 import { useColours, useScheme } from '../context/ThemeContext';
@@ -26,6 +26,18 @@ export function DateField({
   const { accent } = useColours();
   const [open, setOpen] = useState(false);
   const shownDay = value || min || toDay(new Date());
+
+  // Android's dialog goes back to its first day whenever it is given other handlers.
+  const report = useRef(onChange);
+  useEffect(() => {
+    report.current = onChange;
+  });
+  const dismiss = useCallback(() => setOpen(false), []);
+  const pick = useCallback((_event: unknown, date: Date) => {
+    // Android's dialog has closed itself; the iOS calendar also reports a change of month.
+    setOpen(Platform.OS === 'ios');
+    report.current(toDay(date));
+  }, []);
 
   const toggle = (): void => {
     Keyboard.dismiss();
@@ -68,12 +80,8 @@ export function DateField({
           locale={i18n.language}
           themeVariant={scheme}
           accentColor={accent}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, date) => {
-            // Android's dialog has closed itself; the iOS calendar also reports a change of month.
-            setOpen(Platform.OS === 'ios');
-            onChange(toDay(date));
-          }}
+          onDismiss={dismiss}
+          onValueChange={pick}
         />
       )}
     </Field>

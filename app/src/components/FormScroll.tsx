@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, type FlatListProps, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { KeyboardFrame } from './KeyboardFrame';
 
 const COLUMN = 'w-full max-w-[680px] self-center px-4';
 
@@ -20,7 +19,7 @@ function Footer({ footer }: FormScrollProps): ReactNode {
   ) : null;
 }
 
-/** A scrolling page that stays clear of the keyboard, and keeps a readable width on a tablet. */
+/** A scrolling page that keeps a readable width on a tablet. */
 export function FormScroll({
   children,
   footer,
@@ -28,7 +27,7 @@ export function FormScroll({
   refreshControl,
 }: FormScrollProps): ReactElement {
   return (
-    <KeyboardFrame>
+    <View className="flex-1">
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
@@ -37,7 +36,7 @@ export function FormScroll({
         <View className={twMerge(COLUMN, 'grow gap-4 pb-8 pt-4', className)}>{children}</View>
       </ScrollView>
       <Footer footer={footer} />
-    </KeyboardFrame>
+    </View>
   );
 }
 
@@ -47,7 +46,7 @@ export function FormList<Row>({
   ...list
 }: FlatListProps<Row> & Pick<FormScrollProps, 'footer'>): ReactElement {
   return (
-    <KeyboardFrame>
+    <View className="flex-1">
       <FlatList
         keyboardShouldPersistTaps="handled"
         // Android would take the focus from an input that it clips.
@@ -57,6 +56,6 @@ export function FormList<Row>({
         {...list}
       />
       <Footer footer={footer} />
-    </KeyboardFrame>
+    </View>
   );
 }

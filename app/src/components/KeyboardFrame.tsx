@@ -9,7 +9,7 @@ export function KeyboardFrame({ children }: { children: ReactNode }): ReactEleme
   return (
     <View
       ref={frame}
-      className="flex-1 bg-page"
+      className="flex-1"
       onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} className="flex-1">

@@ -22,6 +22,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { ThemeScope } from '../context/ThemeContext';
 import { ToastOutlet } from '../context/ToastContext';
+import { useIsTyping } from '../hooks/useIsTyping';
 import { useIsWide } from '../hooks/useIsWide';
 import { Button, type Action } from './Button';
 import { IconButton } from './IconButton';
@@ -78,11 +79,19 @@ function Panel({
   const { t } = useTranslation();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
+  // A phone on its side has no room for margins above its keyboard.
+  const isTyping = useIsTyping();
+  const margin = isTyping ? 4 : 48;
   const translateY = useSlideIn(wide ? 16 : 320);
   return (
     <View
-      className={`flex-1 items-center bg-black/60 ${wide ? 'justify-center pb-12' : 'justify-end'}`}
-      style={{ paddingTop: insets.top + 48, paddingLeft: insets.left, paddingRight: insets.right }}
+      className={`flex-1 items-center bg-black/60 ${wide ? 'justify-center' : 'justify-end'}`}
+      style={{
+        paddingTop: insets.top + margin,
+        paddingBottom: wide ? margin : 0,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
     >
       {/* Not a Pressable, which a browser would focus: the close button serves keyboards. */}
       <View
@@ -100,7 +109,7 @@ function Panel({
       >
         <View
           className={twMerge('shrink grow bg-card', wide ? 'rounded-3xl pt-3' : 'rounded-t-[30px]')}
-          style={!wide && { paddingBottom: insets.bottom }}
+          style={!wide && !isTyping && { paddingBottom: insets.bottom }}
           onAccessibilityEscape={onClose}
         >
           {!wide && <View className="mt-3 h-1.5 w-11 self-center rounded-full bg-muted/40" />}

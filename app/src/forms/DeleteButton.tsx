@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { ConfirmRequest } from '../components/ConfirmRequest';
+import { closeInTurn } from '../utils/closeInTurn';
 
 interface DeleteButtonProps {
   question: string;
@@ -11,9 +12,10 @@ interface DeleteButtonProps {
 }
 
 /** At the end of a form, deletes what the form edits. It asks first. */
-export function DeleteButton({ question, ...request }: DeleteButtonProps): ReactElement {
+export function DeleteButton({ question, onDone, ...request }: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+  const stopAsking = (): void => setAsking(false);
   return (
     <>
       <Button
@@ -28,7 +30,8 @@ export function DeleteButton({ question, ...request }: DeleteButtonProps): React
         <ConfirmRequest
           title={question}
           confirmLabel={t('common.delete')}
-          onClose={() => setAsking(false)}
+          onClose={stopAsking}
+          onDone={closeInTurn(stopAsking, onDone)}
           {...request}
         />
       )}

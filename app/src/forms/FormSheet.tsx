@@ -2,6 +2,7 @@ import type { FormikValues } from 'formik';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../components/Sheet';
+import { closeInTurn } from '../utils/closeInTurn';
 import { DiscardQuestion } from './DiscardQuestion';
 import { Form } from './Form';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
@@ -26,6 +27,7 @@ export function FormSheet<Values extends FormikValues>({
 }: FormSheetProps<Values>): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+  const stopAsking = (): void => setAsking(false);
   return (
     <Form form={form}>
       <Sheet
@@ -35,7 +37,11 @@ export function FormSheet<Values extends FormikValues>({
         footer={<SubmitButton label={t('common.save')} {...submit} />}
       >
         {children}
-        <DiscardQuestion visible={asking} onDiscard={onClose} onKeep={() => setAsking(false)} />
+        <DiscardQuestion
+          visible={asking}
+          onDiscard={closeInTurn(stopAsking, onClose)}
+          onKeep={stopAsking}
+        />
       </Sheet>
     </Form>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeaderBar } from '../components/HeaderBar';
 import { Icon } from '../components/Icon';
+import { KeyboardFrame } from '../components/KeyboardFrame';
 import { Text } from '../components/Text';
 import { useOnline } from '../hooks/useOnline';
 import { useAppSelector } from '../hooks/useStore';
@@ -40,7 +41,7 @@ export function ScreenFrame({ children, ...header }: ScreenFrameProps): ReactEle
         className={`flex-1 border-line ${isListPane ? 'border-r' : 'border-r-0'}`}
         style={{ paddingLeft: left, paddingRight: right }}
       >
-        {children}
+        <KeyboardFrame>{children}</KeyboardFrame>
       </View>
     </View>
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScroll } from '../../components/FormScroll';
-import { KeyboardFrame } from '../../components/KeyboardFrame';
 import { QueryView } from '../../components/QueryView';
 import { useCart } from '../../hooks/useCart';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -56,29 +55,25 @@ function FilledCart({ cart }: { cart: Cart }): ReactElement {
   );
   const isShort = cart.lines.length <= SHORT_CART;
   return (
-    <KeyboardFrame>
-      <View className={`flex-1 ${wide ? 'flex-row' : 'flex-col'}`}>
-        <CartLines
-          cart={cart}
-          typing={typing}
-          above={!wide && !isShort && details}
-          below={!wide && isShort && details}
-        />
-        <View
-          className={`border-line bg-card ${wide ? 'w-[360px] border-l' : 'w-full border-l-0'}`}
-        >
-          {wide && (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-4">
-              {details}
-            </ScrollView>
-          )}
-          <View className="gap-2 border-t border-line px-4 py-3">
-            {isCramped ? <TotalsTable totals={cart} rows={['total']} /> : summary}
-            <PlaceOrderButton disabled={typing.flawed.length > 0 || !hasAddresses} />
-          </View>
+    <View className={`flex-1 ${wide ? 'flex-row' : 'flex-col'}`}>
+      <CartLines
+        cart={cart}
+        typing={typing}
+        above={!wide && !isShort && details}
+        below={!wide && isShort && details}
+      />
+      <View className={`border-line bg-card ${wide ? 'w-[360px] border-l' : 'w-full border-l-0'}`}>
+        {wide && (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-4">
+            {details}
+          </ScrollView>
+        )}
+        <View className="gap-2 border-t border-line px-4 py-3">
+          {isCramped ? <TotalsTable totals={cart} rows={['total']} /> : summary}
+          <PlaceOrderButton disabled={typing.flawed.length > 0 || !hasAddresses} />
         </View>
       </View>
-    </KeyboardFrame>
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Item, SearchReply } from '@b2b/domain';
+import { endpoints, type Item, type SearchReply } from '@b2b/domain';
 import type { RootState } from '../../store';
 
 /** A product as the latest search that listed it saw it: in memory, or else in the offline copies. */
@@ -9,8 +9,13 @@ export function selectSavedRow({ api, offlineCopies }: RootState, id: string): I
     .filter(isSearch)
     .reverse()
     .flatMap(entry => (entry?.data as { pages: SearchReply[] } | undefined)?.pages ?? []);
-  const copies = offlineCopies.copies.filter(isSearch).map(copy => copy.reply as SearchReply);
-  return [...inMemory, ...copies]
-    .flatMap(reply => [...reply.items, ...reply.similar])
-    .find(item => item.id === id);
+  // An earlier release may have made the copies.
+  const copies = (): SearchReply[] =>
+    offlineCopies.copies
+      .filter(isSearch)
+      .flatMap(copy => endpoints.searchProducts.reply.safeParse(copy.reply).data ?? []);
+  const rowIn = (replies: SearchReply[]): Item | undefined =>
+    replies.flatMap(reply => [...reply.items, ...reply.similar]).find(item => item.id === id);
+
+  return rowIn(inMemory) ?? rowIn(copies());
 }

@@ -79,6 +79,8 @@ export function CartLines({ cart, typing, above, below }: CartLinesProps): React
         data={showsFlawed ? rowsOf({ lines: flawed, quotes: [] }) : rows}
         extraData={typing}
         windowSize={7}
+        // Android would take the focus from an input that it clips.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2.5 p-4"
         ListHeaderComponent={

@@ -59,6 +59,8 @@ export function Comparison({ rfq, action, onShowDetails }: ComparisonProps): Rea
   return (
     <ScrollView
       bounces={false}
+      // It would otherwise take the first tap in a sheet below it, to close the keyboard.
+      keyboardShouldPersistTaps="handled"
       contentContainerClassName={`grow gap-2 py-2 ${wide ? 'px-2' : 'px-0'}`}
     >
       {(wide || isStaff) && (

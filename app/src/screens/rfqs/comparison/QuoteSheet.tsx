@@ -8,6 +8,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useOnline } from '../../../hooks/useOnline';
 import { useWithdrawQuoteMutation } from '../../../services/rfqApi';
+import { closeInTurn } from '../../../utils/closeInTurn';
 import { ReasonSheet } from '../components/ReasonSheet';
 import { Facts } from '../components/RfqFacts';
 import { dotted, nameOf, useWording } from '../wording';
@@ -107,7 +108,7 @@ export function QuoteSheet({ rfq, quote, onClose }: QuoteSheetProps): ReactEleme
           confirmLabel={t('quotes.withdraw')}
           doneMessage={t('quotes.withdrawn', { number: quote.number })}
           send={body => withdrawQuote({ params: { id: quote.id }, body }).unwrap()}
-          onClose={onClose}
+          onClose={closeInTurn(() => setWithdrawing(false), onClose)}
         />
       )}
     </Sheet>

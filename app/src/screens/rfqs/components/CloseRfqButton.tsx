@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useOnline } from '../../../hooks/useOnline';
 import { useCloseRfqMutation } from '../../../services/rfqApi';
+import { closeInTurn } from '../../../utils/closeInTurn';
 import { ReasonSheet } from './ReasonSheet';
 
 export function CloseRfqButton({
@@ -17,6 +18,7 @@ export function CloseRfqButton({
   const online = useOnline();
   const [closeRfq] = useCloseRfqMutation();
   const [asking, setAsking] = useState(false);
+  const stopAsking = (): void => setAsking(false);
   const label = t('rfqs.close');
   return (
     <>
@@ -29,9 +31,9 @@ export function CloseRfqButton({
           send={body =>
             closeRfq({ params: { id: rfq.id }, body })
               .unwrap()
-              .then(onClosed)
+              .then(closeInTurn(stopAsking, onClosed))
           }
-          onClose={() => setAsking(false)}
+          onClose={stopAsking}
         />
       )}
       <Button

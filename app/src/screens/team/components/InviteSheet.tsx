@@ -6,6 +6,7 @@ import { FormEmail } from '../../../forms/fields';
 import { FormSheet } from '../../../forms/FormSheet';
 import { useForm } from '../../../forms/useForm';
 import { useCreateInviteMutation } from '../../../services/teamApi';
+import { closeInTurn } from '../../../utils/closeInTurn';
 import { rightsInput, rightsProblems, unstatedRights } from '../rights';
 import { LinkSheet } from './LinkSheet';
 import { RightsFields } from './RightsFields';
@@ -46,7 +47,7 @@ export function InviteSheet({ company, onClose }: InviteSheetProps): ReactElemen
           title={t('team.inviteLink')}
           subject={t('team.inviteSubject', names)}
           opening={t('team.inviteMail', names)}
-          onClose={onClose}
+          onClose={closeInTurn(() => setIssued(undefined), onClose)}
         />
       )}
     </FormSheet>

@@ -10,6 +10,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useOnline } from '../../../hooks/useOnline';
 import { useCreateResetLinkMutation, useUpdateMemberMutation } from '../../../services/teamApi';
+import { closeInTurn } from '../../../utils/closeInTurn';
 import { LinkSheet } from './LinkSheet';
 import { MemberSummary } from './MemberSummary';
 import { RightsSheet } from './RightsSheet';
@@ -32,6 +33,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
   const params = { id };
   const action = { variant: 'outlined', disabled: !useOnline() } as const;
   const stepBack = (): void => setStep(undefined);
+  const finishStep = closeInTurn(stepBack, onClose);
 
   async function reactivate(): Promise<void> {
     await updateMember({ params, body: { active: true } }).unwrap();
@@ -62,14 +64,14 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
           onPress={() => (active ? setStep('deactivate') : attempt(reactivate))}
         />
       </View>
-      {step === 'rights' && <RightsSheet member={member} onSaved={onClose} onClose={stepBack} />}
+      {step === 'rights' && <RightsSheet member={member} onSaved={finishStep} onClose={stepBack} />}
       {step === 'deactivate' && (
         <ConfirmRequest
           title={t('team.deactivateTitle', { name })}
           message={t(id === me.id ? 'team.deactivateSelfHint' : 'team.deactivateHint')}
           confirmLabel={t('team.deactivate')}
           send={() => updateMember({ params, body: { active: false } }).unwrap()}
-          onDone={onClose}
+          onDone={finishStep}
           onClose={stepBack}
         />
       )}
@@ -80,7 +82,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
           email={email}
           subject={t('team.resetSubject')}
           opening={t('team.resetMail')}
-          onClose={onClose}
+          onClose={closeInTurn(() => setLink(undefined), onClose)}
         />
       )}
     </Sheet>

@@ -75,6 +75,8 @@ export function ResultList({
         keyExtractor={(_, index) => String(index)}
         initialNumToRender={8}
         windowSize={7}
+        // Android would take the focus from an input that it clips.
+        removeClippedSubviews={false}
         onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(shownParams)}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           ref.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
