@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { CheckRow } from './CheckRow';
 import type { ChoiceFieldProps } from './ChoiceField';
 import { Field } from './Field';
 import { PickerBox } from './PickerBox';
+import { RadioList } from './RadioList';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -58,21 +57,15 @@ export function SelectField<Value extends string>({
         {options.length >= FINDER_FROM && (
           <SearchBox value={query} onChangeText={setQuery} placeholder={t('kit.find')} />
         )}
-        <View role="radiogroup" aria-label={field.label}>
-          {matches.slice(0, MOST_ROWS).map(option => (
-            <CheckRow
-              key={option.value}
-              role="radio"
-              label={option.label}
-              detail={option.detail}
-              checked={option.value === value}
-              onChange={() => {
-                onChange(option.value);
-                close();
-              }}
-            />
-          ))}
-        </View>
+        <RadioList
+          label={field.label}
+          options={matches.slice(0, MOST_ROWS)}
+          value={value}
+          onChange={chosen => {
+            onChange(chosen);
+            close();
+          }}
+        />
         {matches.length === 0 && <Text tone="muted">{t('kit.nothingFound')}</Text>}
         {matches.length > MOST_ROWS && (
           <Text tone="muted">{t('kit.moreOptions', { number: matches.length - MOST_ROWS })}</Text>

@@ -8,6 +8,8 @@ import { Text } from './Text';
 
 interface SwipeAction extends Action {
   icon: IconName;
+  /** For its tile, where `label` also names the row. */
+  shortLabel?: string;
   danger?: boolean;
 }
 
@@ -21,7 +23,7 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
   // The buttons serve keyboards and screen readers, so the tiles answer to touch alone.
   const tiles = (_progress: unknown, _offset: unknown, row: SwipeableMethods): ReactElement => (
     <View aria-hidden className="flex-row gap-2 p-0.5 pl-2">
-      {actions.map(({ label, icon, danger, onPress }) => (
+      {actions.map(({ label, shortLabel = label, icon, danger, onPress }) => (
         <View
           key={label}
           className={`w-24 items-center justify-center gap-1 rounded-2xl p-1 ${danger ? 'bg-danger' : 'bg-primary'}`}
@@ -38,7 +40,7 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
             numberOfLines={2}
             className="text-center font-bold"
           >
-            {label}
+            {shortLabel}
           </Text>
         </View>
       ))}
@@ -47,8 +49,8 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
 
   const buttons = (
     <View className="flex-row">
-      {actions.map(({ danger, ...action }) => (
-        <IconButton key={action.label} tone={danger ? 'bad' : 'accent'} {...action} />
+      {actions.map(({ label, icon, danger, onPress }) => (
+        <IconButton key={label} tone={danger ? 'bad' : 'accent'} {...{ label, icon, onPress }} />
       ))}
     </View>
   );

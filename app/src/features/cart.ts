@@ -2,14 +2,14 @@ import type { CartEdit, Order } from '@b2b/domain';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import type { ApiError } from '../services/apiError';
 
-export interface QueuedEdit extends CartEdit {
+interface QueuedEdit extends CartEdit {
   /** Differs for every tap, so that a reply settles only the edit that it answers. */
   id: string;
   /** It changes a line that the server had, and so must not bring that line back once it is gone. */
   needsLine: boolean;
 }
 
-export interface DroppedEdit {
+interface DroppedEdit {
   productId: string;
   name: string;
   /** Null where its line had been ordered or removed in the meantime. */

@@ -13,7 +13,7 @@ export function packSizeOf(line: AskedLine): number {
   return 'product' in line ? line.product.packSize : 1;
 }
 
-export interface RfqDraft {
+interface RfqDraft {
   lines: AskedLine[];
   neededBy: Day | null;
   note: string;

@@ -1,7 +1,7 @@
 import type { Profile, Tokens } from '@b2b/domain';
 import { createSlice, isAnyOf, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface SessionState {
+interface SessionState {
   /** Differs for every sign-in, also of the same member. */
   id: string | null;
   member: Profile | null;

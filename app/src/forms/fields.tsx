@@ -1,6 +1,5 @@
 import type { Day } from '@b2b/domain';
-import type { ComponentProps, ReactElement } from 'react';
-import { CheckRow } from '../components/CheckRow';
+import type { ReactElement } from 'react';
 import { ChoiceField, type ChoiceFieldProps } from '../components/ChoiceField';
 import { DateField } from '../components/DateField';
 import type { DateFieldProps } from '../components/DateFieldProps';
@@ -56,11 +55,4 @@ export function FormChoice({ name, ...props }: Bound<ChoiceFieldProps<string>>):
 export function FormSelect({ name, ...props }: Bound<SelectFieldProps<string>>): ReactElement {
   const { value, error, onChange } = useFormField<string | null>(name);
   return <SelectField {...props} value={value} error={error} onChange={onChange} />;
-}
-
-type FormCheckProps = Bound<Omit<ComponentProps<typeof CheckRow>, 'checked'>>;
-
-export function FormCheck({ name, ...props }: FormCheckProps): ReactElement {
-  const { value, onChange } = useFormField<boolean>(name);
-  return <CheckRow {...props} checked={value} onChange={onChange} />;
 }

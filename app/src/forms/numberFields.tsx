@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '../components/TextField';
 import { useLanguage } from '../hooks/useLanguage';
-import { readDecimal, readInteger, writeNumber } from '../utils/numbers';
+import { readDecimal, readInteger, readPercent, writeNumber } from '../utils/numbers';
 import type { Bound } from './fields';
 import { useFormField } from './useFormField';
 
 /** The form's value while the text is no number. Every schema for a number refuses it. */
-export const UNREADABLE = 'unreadable';
+const UNREADABLE = 'unreadable';
 
 type NumberValue = string | number | null;
 type NumberProps = Bound<TextFieldProps>;
@@ -62,20 +62,14 @@ export function FormInteger(props: NumberProps): ReactElement {
   return <NumberField inputMode="numeric" read={readInteger} {...props} />;
 }
 
-function readPercent(typed: string, language: Locale): string | null {
-  const percent = readDecimal(typed.replace(/%\s*$/, ''), language);
+function readRate(typed: string, language: Locale): string | null {
+  const percent = readPercent(typed, language);
   return percent && percentToRate(percent);
 }
 
 /** Typed as "19"; its value is the rate "0.19". */
 export function FormPercent(props: NumberProps): ReactElement {
   return (
-    <NumberField
-      inputMode="decimal"
-      suffix="%"
-      read={readPercent}
-      show={rateToPercent}
-      {...props}
-    />
+    <NumberField inputMode="decimal" suffix="%" read={readRate} show={rateToPercent} {...props} />
   );
 }

@@ -43,7 +43,7 @@ export function useCartQty(productId: string): number {
   return useAppSelector(state => selectQty(state, productId));
 }
 
-export type SetCartQty = (product: Item | (CartLine & { productId: string }), qty: number) => void;
+type SetCartQty = (product: Item | (CartLine & { productId: string }), qty: number) => void;
 
 /** Sets a product's unlocked line at once, offline too; 0 removes it. The server hears of it later. */
 export function useSetCartQty(): SetCartQty {

@@ -8,6 +8,7 @@ import { AcceptInviteScreen } from '../screens/auth/AcceptInviteScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SetUpScreen } from '../screens/auth/SetUpScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { dotted } from '../utils/dotted';
 import { linking } from './linking';
 import { MemberTabs } from './MemberTabs';
 import type { RootParams } from './routes';
@@ -46,7 +47,7 @@ export function RootNavigator(): ReactElement {
       linking={linking}
       theme={useNavigationTheme()}
       documentTitle={{
-        formatter: options => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+        formatter: options => dotted(options?.title, t('common.appName')),
       }}
     >
       <Stack.Navigator

@@ -1,5 +1,5 @@
 import { type Day, dayIn, type Locale, type Money, type Rate, rateToPercent } from '@b2b/domain';
-import { readDecimal, readInteger, writeNumber } from './numbers';
+import { readPercent, writeNumber } from './numbers';
 
 export interface Format {
   /** Every digit that the server sent: "€1,234.50", "0,0044 €". */
@@ -20,8 +20,7 @@ export interface Format {
   /** The supplier's calendar day at an instant. */
   dayOf: (instant: string) => Day;
   today: () => Day;
-  readDecimal: (typed: string) => string | null;
-  readInteger: (typed: string) => number | null;
+  readPercent: (typed: string) => string | null;
 }
 
 const dateLocales: Record<Locale, string> = { en: 'en-GB', de: 'de-DE' };
@@ -55,8 +54,7 @@ function createFormat(language: Locale, currency: string, timeZone: string): For
     instant: instant => instants.format(new Date(instant)),
     dayOf: instant => dayIn(timeZone, new Date(instant)),
     today,
-    readDecimal: typed => readDecimal(typed, language),
-    readInteger: typed => readInteger(typed, language),
+    readPercent: typed => readPercent(typed, language),
   };
 }
 

@@ -40,3 +40,8 @@ export function readInteger(typed: string, language: Locale): number | null {
   const digits = withoutGroups(typed.trim(), marks[language].group);
   return digits && Number.isSafeInteger(Number(digits)) ? Number(digits) : null;
 }
+
+/** Like `readDecimal`, with or without a percent sign. */
+export function readPercent(typed: string, language: Locale): string | null {
+  return readDecimal(typed.replace(/%\s*$/, ''), language);
+}

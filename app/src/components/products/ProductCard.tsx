@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { imageUrl } from '../../services/imageUrl';
+import { dotted } from '../../utils/dotted';
 import { Card } from '../Card';
 import { ProductImage } from '../ProductImage';
 import { Text } from '../Text';
 import { ArchivedBadge, BoughtBadge, PriceSourceBadge, StockBadge } from './badges';
+import { CategoryCaption } from './CategoryCaption';
 import { Highlighted } from './Highlighted';
 
 /** More than three lines hold, so that a very long name costs no more than a short one. */
@@ -35,6 +37,8 @@ export function ProductCard({
   const format = useFormat();
   const besideCorner = { marginRight: cornerWidth };
   const roomy = cornerWidth <= ROOMY_UP_TO;
+  // A name such as "GZ1608D601TF" does not say what the thing is.
+  const isPartNumber = /^\S+$/.test(item.name) && /\d/.test(item.name);
   const terms = [
     item.unit && `/ ${item.unit}`,
     roomy && item.packSize > 1 && t('product.packOf', { count: item.packSize }),
@@ -47,6 +51,9 @@ export function ProductCard({
           <Text variant="heading" numberOfLines={3}>
             <Highlighted text={item.name.slice(0, NAME_SHOWN)} words={words} />
           </Text>
+          {isPartNumber && item.categoryId && (
+            <CategoryCaption id={item.categoryId} words={words} />
+          )}
           <Text variant="label" numberOfLines={1}>
             <Highlighted text={item.sku} words={words} />
             {item.brand && ' · '}
@@ -57,7 +64,7 @@ export function ProductCard({
               {format.money(item.price)}
             </Text>
             <Text variant="caption" numberOfLines={1} className="shrink">
-              {terms.filter(Boolean).join(' · ')}
+              {dotted(...terms)}
             </Text>
           </View>
         </View>

@@ -3,10 +3,8 @@ import type { common as english } from '../en/common';
 export const common: typeof english = {
   appName: 'B2B Ordering',
   add: 'Hinzufügen',
-  cancel: 'Abbrechen',
   delete: 'Löschen',
   done: 'Fertig',
-  edit: 'Bearbeiten',
   retry: 'Erneut versuchen',
   save: 'Speichern',
   all: 'Alle',

@@ -3,10 +3,8 @@ import type { OrderState, Role, StockState } from '@b2b/domain';
 export const common = {
   appName: 'B2B Ordering',
   add: 'Add',
-  cancel: 'Cancel',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   retry: 'Retry',
   save: 'Save',
   all: 'All',

@@ -2,14 +2,14 @@ import type { Address } from '@b2b/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../../components/AddButton';
+import { AddressCard } from '../../components/addresses/AddressCard';
+import { AddressSheet } from '../../components/addresses/AddressSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScroll } from '../../components/FormScroll';
 import { QueryView } from '../../components/QueryView';
 import { useMember } from '../../context/MemberContext';
 import { Screen } from '../../navigation/Screen';
 import { useListAddressesQuery } from '../../services/companyApi';
-import { AddressCard } from './components/AddressCard';
-import { AddressSheet } from './components/AddressSheet';
 
 export function AddressesScreen(): ReactElement {
   const { t } = useTranslation();

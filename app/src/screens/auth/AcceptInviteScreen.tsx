@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { signIn } from '../../features/signIn';
 import { FormText } from '../../forms/fields';
 import { Form } from '../../forms/Form';
+import { NewPasswordField } from '../../forms/NewPasswordField';
 import { useForm } from '../../forms/useForm';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -12,7 +13,6 @@ import { Screen } from '../../navigation/Screen';
 import { useAcceptInviteMutation, usePreviewInviteQuery } from '../../services/signInApi';
 import { AuthPage } from './components/AuthPage';
 import { LinkActions, LinkPreview } from './components/linkParts';
-import { NewPasswordField } from './components/NewPasswordField';
 
 export function AcceptInviteScreen({ route }: ScreenProps<'AcceptInvite'>): ReactElement {
   const { token } = route.params;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signIn } from '../../features/signIn';
 import { Form } from '../../forms/Form';
+import { NewPasswordField } from '../../forms/NewPasswordField';
 import { useForm } from '../../forms/useForm';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
@@ -10,7 +11,6 @@ import { Screen } from '../../navigation/Screen';
 import { usePreviewResetQuery, useResetPasswordMutation } from '../../services/signInApi';
 import { AuthPage } from './components/AuthPage';
 import { LinkActions, LinkPreview } from './components/linkParts';
-import { NewPasswordField } from './components/NewPasswordField';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
   const { token } = route.params;

@@ -6,6 +6,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { signIn } from '../../features/signIn';
 import { FormEmail, FormText } from '../../forms/fields';
 import { Form } from '../../forms/Form';
+import { NewPasswordField } from '../../forms/NewPasswordField';
 import { FormPercent } from '../../forms/numberFields';
 import { useForm } from '../../forms/useForm';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -15,7 +16,6 @@ import { Screen } from '../../navigation/Screen';
 import { useHealthQuery, useSetUpMutation } from '../../services/signInApi';
 import { AuthPage } from './components/AuthPage';
 import { DeadLink, LinkActions } from './components/linkParts';
-import { NewPasswordField } from './components/NewPasswordField';
 import { setUpDefaults } from './setUpDefaults';
 
 function SetUpForm({ token }: { token: string }): ReactElement {

@@ -9,7 +9,7 @@ import { QueryView } from '../../components/QueryView';
 import { SearchBox } from '../../components/SearchBox';
 import { Screen } from '../../navigation/Screen';
 import { useListCategoriesQuery } from '../../services/categoryApi';
-import { categoryRows } from './categoryRows';
+import { categoryRows } from '../../utils/categoryRows';
 import { CategorySheet } from './components/CategorySheet';
 
 const INDENT = 20;

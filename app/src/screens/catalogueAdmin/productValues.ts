@@ -8,7 +8,7 @@ import {
 import type { z } from 'zod';
 
 export const productSchema = productFields.omit({ archived: true });
-export type ProductValues = z.output<typeof productSchema>;
+type ProductValues = z.output<typeof productSchema>;
 
 export function newProductValues(vatRate: Rate): ProductValues {
   const texts = { sku: '', name: '', brand: '', description: '', unit: '', listPrice: '' };

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ImportSheet } from '../../components/import/ImportSheet';
 import { PagedList } from '../../components/PagedList';
 import { SearchBox } from '../../components/SearchBox';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -12,7 +13,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
 import { useGetCompanyQuery } from '../../services/companyApi';
 import { useImportPricesMutation, useListPricesInfiniteQuery } from '../../services/priceApi';
-import { ImportSheet } from '../catalogueAdmin/import/ImportSheet';
 import { PriceCard } from './components/PriceCard';
 import { PriceSheet } from './components/PriceSheet';
 

@@ -3,6 +3,10 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { BackorderBadge, StateBadge } from '../../components/orders/badges';
+import { rowsOf } from '../../components/orders/lineRows';
+import { QuoteHeading } from '../../components/orders/QuoteHeading';
+import { TotalsTable } from '../../components/orders/TotalsTable';
 import { QueryView } from '../../components/QueryView';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
@@ -11,17 +15,13 @@ import { useFormat } from '../../hooks/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
 import { useGetOrderQuery } from '../../services/orderApi';
-import { BackorderBadge, StateBadge } from './components/badges';
 import { OrderActions } from './components/OrderActions';
 import { OrderFacts } from './components/OrderFacts';
-import { QuoteHeading } from './components/QuoteHeading';
 import { Timeline } from './components/Timeline';
-import { TotalsTable } from './components/TotalsTable';
-import { rowsOf } from './lineRows';
 
 function LineCard({ line, state }: { line: OrderLine; state: OrderState }): ReactElement {
   const format = useFormat();
-  const quantity = `${format.integer(line.qty)} ${line.unit}`.trim();
+  const quantity = format.quantity(line.qty, line.unit);
   return (
     <Card className="gap-0.5" frameClassName={line.quoteId ? 'border-l-4 border-l-accent' : ''}>
       <Text variant="heading">{line.name}</Text>

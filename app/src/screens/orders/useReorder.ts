@@ -1,8 +1,8 @@
 import type { Order } from '@b2b/domain';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
+import { useAttempt } from '../../hooks/useAttempt';
 import { useIsCartSyncing } from '../../hooks/useCart';
-import { useErrorText } from '../../hooks/useErrorText';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useOpen } from '../../navigation/useOpen';
 import { useReorderMutation } from '../../services/orderApi';
@@ -16,7 +16,7 @@ function firstOf(names: string[]): string {
 /** Copies an order's available lines to the cart, and says what was left out or rounded. */
 export function useReorder(order: Order): { onPress: () => void; busy: boolean } {
   const { t } = useTranslation();
-  const { errorText } = useErrorText();
+  const attempt = useAttempt();
   const toast = useToast();
   const open = useOpen();
   const sendOnce = useIdempotencyKey();
@@ -40,8 +40,5 @@ export function useReorder(order: Order): { onPress: () => void; busy: boolean }
     if (skipped.length < order.lineCount) open.cart();
   }
 
-  return {
-    busy: isLoading || isSyncing,
-    onPress: () => void send().catch(error => toast(errorText(error), { tone: 'bad' })),
-  };
+  return { busy: isLoading || isSyncing, onPress: () => void attempt(send) };
 }

@@ -1,4 +1,4 @@
-import { limits, mayClose, type Rfq, takesQuotes } from '@b2b/domain';
+import { limits, mayClose, mayRead, type Rfq, takesQuotes } from '@b2b/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,8 +26,8 @@ export function RfqScreen({ route: { params } }: ScreenProps<'Rfq'>): ReactEleme
   const showDetails = (): void => setShowsDetails(true);
   const hideDetails = (): void => setShowsDetails(false);
 
-  function nextStepOf({ id, state, quotes, order }: Rfq): ButtonProps | undefined {
-    if (order && (member.role !== 'buyer' || order.placedBy === member.id)) {
+  function nextStepOf({ id, companyId, state, quotes, order }: Rfq): ButtonProps | undefined {
+    if (order && mayRead(member, { companyId, memberId: order.placedBy })) {
       return {
         icon: 'truck-outline',
         label: t('rfqs.openOrder'),

@@ -20,18 +20,13 @@ export function useWording(): Wording {
   return useMemo(() => ({ t, format, isStaff }), [t, format, isStaff]);
 }
 
-/** Joins the parts that are there. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** "Q2 Standard" */
 export function nameOf({ number, label }: Quote): string {
   return label ? `${number} ${label}` : number;
 }
 
 export function quantityOf({ qty, unit }: RfqLine, { t, format }: Wording): string {
-  return unit ? `${format.integer(qty)} ${unit}` : t('quotes.quantity', { qty });
+  return unit ? format.quantity(qty, unit) : t('quotes.quantity', { qty });
 }
 
 export function ownPriceLabel({ t, isStaff }: Wording): string {

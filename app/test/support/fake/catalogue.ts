@@ -2,7 +2,7 @@ import { parsePastedList, type Product, type Profile, skuKeyOf } from '@b2b/doma
 import type { FakeAccounts } from './accounts';
 import { byId, type Handlers, newId, pageOf } from './handlers';
 
-export function cannedProduct(
+function cannedProduct(
   fields: Pick<Product, 'sku' | 'name' | 'listPrice'> & Partial<Product>,
 ): Product {
   return {

@@ -5,9 +5,9 @@ import { Text } from '../../../components/Text';
 import { useToast } from '../../../context/ToastContext';
 import { FormText } from '../../../forms/fields';
 import { FormSheet } from '../../../forms/FormSheet';
+import { NewPasswordField } from '../../../forms/NewPasswordField';
 import { useForm } from '../../../forms/useForm';
 import { useChangePasswordMutation } from '../../../services/profileApi';
-import { NewPasswordField } from '../../auth/components/NewPasswordField';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

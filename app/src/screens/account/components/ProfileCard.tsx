@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { RightsBadges } from '../../../components/RightsBadges';
 import { Text } from '../../../components/Text';
 import { useMember } from '../../../context/MemberContext';
-import { RightsBadges } from '../../team/components/RightsBadges';
 import { ProfileSheet } from './ProfileSheet';
 
 export function ProfileCard(): ReactElement {

@@ -6,6 +6,7 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { BackorderBadge } from '../../../components/orders/badges';
 import { ProductImage } from '../../../components/ProductImage';
 import { PriceSourceBadge } from '../../../components/products/badges';
 import { Stepper } from '../../../components/Stepper';
@@ -16,7 +17,6 @@ import { useErrorText } from '../../../hooks/useErrorText';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOpen } from '../../../navigation/useOpen';
 import { imageUrl } from '../../../services/imageUrl';
-import { BackorderBadge } from '../../orders/components/badges';
 import { type EditableLine, isEditable, type TypedQuantities } from '../useTypedQuantities';
 
 interface LineProps<Line> {

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AddressSheet } from '../../../components/addresses/AddressSheet';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -9,7 +10,6 @@ import { useMember } from '../../../context/MemberContext';
 import { FormSelect, FormText } from '../../../forms/fields';
 import { useListAddressesQuery } from '../../../services/companyApi';
 import { addressText } from '../../../utils/addressText';
-import { AddressSheet } from '../../account/components/AddressSheet';
 
 function NoAddress(): ReactElement {
   const { t } = useTranslation();

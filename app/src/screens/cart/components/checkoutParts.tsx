@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
+import { TotalsTable } from '../../../components/orders/TotalsTable';
 import { Text } from '../../../components/Text';
 import { useMember } from '../../../context/MemberContext';
 import type { OrderDetails } from '../../../features/cart';
@@ -13,7 +14,6 @@ import { useIsCartSyncing } from '../../../hooks/useCart';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useListAddressesQuery } from '../../../services/companyApi';
-import { TotalsTable } from '../../orders/components/TotalsTable';
 
 export function ApprovalHint({ cart }: { cart: Cart }): ReactElement | null {
   const { t } = useTranslation();

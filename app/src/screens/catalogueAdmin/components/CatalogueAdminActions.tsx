@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { ImportSheet } from '../../../components/import/ImportSheet';
 import { useImportProductsMutation } from '../../../services/catalogueAdminApi';
-import { ImportSheet } from '../import/ImportSheet';
 
 export function CatalogueAdminActions(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { SelectField } from '../../../components/SelectField';
 import { useFormField } from '../../../forms/useFormField';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useListCategoriesQuery } from '../../../services/categoryApi';
-import { categoryRows } from '../categoryRows';
+import { categoryRows } from '../../../utils/categoryRows';
 
 interface CategoryFieldProps {
   name: string;

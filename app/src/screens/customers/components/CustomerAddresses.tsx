@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AddressCard } from '../../../components/addresses/AddressCard';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { SkeletonList } from '../../../components/SkeletonList';
 import { useListAddressesQuery } from '../../../services/companyApi';
-import { AddressCard } from '../../account/components/AddressCard';
 
 export function CustomerAddresses({ companyId }: { companyId: string }): ReactElement {
   const { t } = useTranslation();

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useMember } from '../../../context/MemberContext';
-import { useToast } from '../../../context/ToastContext';
-import { useErrorText } from '../../../hooks/useErrorText';
+import { useAttempt } from '../../../hooks/useAttempt';
 import { useOnline } from '../../../hooks/useOnline';
 import { useAdvanceOrderMutation, useApproveOrderMutation } from '../../../services/orderApi';
 import { useReorder } from '../useReorder';
@@ -17,10 +16,9 @@ const endsOrder = (action?: OrderAction): action is 'reject' | 'cancel' =>
 /** What this member may do with the order now, pinned below it. */
 export function OrderActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { errorText } = useErrorText();
   const { role } = useMember();
   const online = useOnline();
-  const toast = useToast();
+  const attempt = useAttempt();
   const reorder = useReorder(order);
   const [approve, approving] = useApproveOrderMutation();
   const [advance, advancing] = useAdvanceOrderMutation();
@@ -33,10 +31,11 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
   async function take(action: OrderAction): Promise<void> {
     if (endsOrder(action) || action === 'ship') return setAsked(action);
     const params = { id: order.id };
-    const { error } = await (action === 'approve'
-      ? approve({ params, body: {} })
-      : advance({ params, body: { state: orderTransitions[action].to } }));
-    if (error) toast(errorText(error), { tone: 'bad' });
+    await (
+      action === 'approve'
+        ? approve({ params, body: {} })
+        : advance({ params, body: { state: orderTransitions[action].to } })
+    ).unwrap();
   }
 
   return (
@@ -62,7 +61,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
                 compact={endsOrder(action)}
                 busy={!endsOrder(action) && (approving.isLoading || advancing.isLoading)}
                 disabled={!online}
-                onPress={() => void take(action)}
+                onPress={() => attempt(() => take(action))}
                 className="grow"
               />
             ))}

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { StateBadge } from '../../../components/orders/badges';
 import { Text } from '../../../components/Text';
 import { useMember } from '../../../context/MemberContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { addressText } from '../../../utils/addressText';
-import { StateBadge } from './badges';
+import { dotted } from '../../../utils/dotted';
 
 interface OrderCardProps {
   order: OrderSummary;
@@ -20,12 +21,12 @@ export function OrderCard({ order, ...card }: OrderCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { role } = useMember();
-  const facts = [
+  const facts = dotted(
     format.day(format.dayOf(order.createdAt)),
     t('orders.lines', { count: order.lineCount }),
     role === 'admin' && order.placedByName,
     order.poRef,
-  ];
+  );
   const isUnshipped = awaitsShipping(order.state);
   return (
     <Card className="gap-1" {...card}>
@@ -44,7 +45,7 @@ export function OrderCard({ order, ...card }: OrderCardProps): ReactElement {
         </View>
       )}
       <Text variant="caption" numberOfLines={2}>
-        {facts.filter(Boolean).join(' · ')}
+        {facts}
       </Text>
       <View className="flex-row flex-wrap gap-1.5">
         <StateBadge state={order.state} />

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { Card } from '../../../components/Card';
+import { stateTones } from '../../../components/orders/badges';
 import { Text } from '../../../components/Text';
 import { useColours } from '../../../context/ThemeContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { tones } from '../../../theme/tones';
-import { stateTones } from './badges';
 
 const CENTRE = 10;
 

@@ -13,7 +13,8 @@ import { useErrorText } from '../../../hooks/useErrorText';
 import { useOnline } from '../../../hooks/useOnline';
 import { useOpen } from '../../../navigation/useOpen';
 import { useAcceptQuoteMutation } from '../../../services/rfqApi';
-import { dotted, nameOf, useWording } from '../wording';
+import { dotted } from '../../../utils/dotted';
+import { nameOf, useWording } from '../wording';
 import { consequencesOf } from './consequences';
 import { QuoteTotal } from './QuoteTotal';
 

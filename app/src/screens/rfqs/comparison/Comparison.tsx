@@ -4,13 +4,15 @@ import { Pressable, ScrollView } from 'react-native';
 import type { ButtonProps } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { dotted } from '../../../utils/dotted';
 import { RfqStateBadge } from '../components/RfqStateBadge';
 import { Matrix } from '../matrix/Matrix';
-import { dotted, useWording } from '../wording';
+import { useWording } from '../wording';
 import { AcceptSheet } from './AcceptSheet';
 import { LineSheet } from './LineSheet';
 import { QuoteSheet } from './QuoteSheet';
 import { type Arrangement, Toolbar } from './Toolbar';
+import { useRoomForQuotes } from './useRoomForQuotes';
 import { Verdict } from './Verdict';
 
 /** A sheet holds an id and not a copy, so that it follows live changes. */
@@ -34,6 +36,7 @@ export function Comparison({ rfq, action, onShowDetails }: ComparisonProps): Rea
     biggestGapsFirst: false,
   });
   const { sort, hiddenIds } = arrangement;
+  useRoomForQuotes(rfq.quotes.length);
 
   const sorted = useMemo(() => sortQuotes(rfq.quotes, sort), [rfq.quotes, sort]);
   const quotes = useMemo(

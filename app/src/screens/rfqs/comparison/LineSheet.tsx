@@ -2,11 +2,12 @@ import type { MatrixRow, Quote, RfqLine } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
+import { Facts } from '../../../components/Facts';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useOpen } from '../../../navigation/useOpen';
-import { Facts } from '../components/RfqFacts';
-import { dotted, nameOf, ownPriceLabel, quantityOf, useWording } from '../wording';
+import { dotted } from '../../../utils/dotted';
+import { nameOf, ownPriceLabel, quantityOf, useWording } from '../wording';
 
 interface LineSheetProps {
   row: MatrixRow<RfqLine>;

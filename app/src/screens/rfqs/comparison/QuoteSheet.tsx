@@ -4,14 +4,15 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
+import { Facts } from '../../../components/Facts';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useOnline } from '../../../hooks/useOnline';
 import { useWithdrawQuoteMutation } from '../../../services/rfqApi';
 import { closeInTurn } from '../../../utils/closeInTurn';
+import { dotted } from '../../../utils/dotted';
 import { ReasonSheet } from '../components/ReasonSheet';
-import { Facts } from '../components/RfqFacts';
-import { dotted, nameOf, useWording } from '../wording';
+import { nameOf, useWording } from '../wording';
 import { figuresOf, type FigureValue } from './figures';
 import { QuoteTotal } from './QuoteTotal';
 

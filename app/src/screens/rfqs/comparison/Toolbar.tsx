@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from '../../../components/Button';
 import { CheckRow } from '../../../components/CheckRow';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
+import { RadioList } from '../../../components/RadioList';
 import { Sheet } from '../../../components/Sheet';
 import { nameOf, useWording } from '../wording';
 
@@ -94,20 +95,15 @@ export function Toolbar({
         />
       </ChipRow>
       <Sheet visible={sheet === 'sort'} title={t('quotes.sortBy')} onClose={close}>
-        <View role="radiogroup" aria-label={t('quotes.sortBy')}>
-          {quoteSorts.map(option => (
-            <CheckRow
-              key={option}
-              role="radio"
-              label={t(`quotes.sorts.${option}`)}
-              checked={option === sort}
-              onChange={() => {
-                onChange({ sort: option });
-                close();
-              }}
-            />
-          ))}
-        </View>
+        <RadioList
+          label={t('quotes.sortBy')}
+          options={quoteSorts.map(value => ({ value, label: t(`quotes.sorts.${value}`) }))}
+          value={sort}
+          onChange={chosen => {
+            onChange({ sort: chosen });
+            close();
+          }}
+        />
       </Sheet>
       <Sheet
         visible={sheet === 'choose'}

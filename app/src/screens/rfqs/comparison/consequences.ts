@@ -9,7 +9,7 @@ import {
 import type { IconName } from '../../../components/Icon';
 import { timeliness, type Wording } from '../wording';
 
-export interface Consequence {
+interface Consequence {
   icon: IconName;
   text: string;
   isWarning?: boolean;

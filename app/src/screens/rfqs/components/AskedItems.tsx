@@ -7,8 +7,9 @@ import { ProductImage } from '../../../components/ProductImage';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { imageUrl } from '../../../services/imageUrl';
+import { dotted } from '../../../utils/dotted';
 import { Verdict } from '../comparison/Verdict';
-import { dotted, knownPricesOf, quantityOf, useWording } from '../wording';
+import { knownPricesOf, quantityOf, useWording } from '../wording';
 import { RfqFacts } from './RfqFacts';
 
 /** An RFQ that has no quote to compare yet. */

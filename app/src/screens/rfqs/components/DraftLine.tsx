@@ -17,7 +17,7 @@ import {
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { imageUrl } from '../../../services/imageUrl';
-import { dotted } from '../wording';
+import { dotted } from '../../../utils/dotted';
 
 interface DraftLineProps {
   line: AskedLine;

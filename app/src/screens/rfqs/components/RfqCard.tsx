@@ -5,7 +5,8 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { useMember } from '../../../context/MemberContext';
-import { dotted, useWording, type Wording } from '../wording';
+import { dotted } from '../../../utils/dotted';
+import { useWording, type Wording } from '../wording';
 import { RfqStateBadge } from './RfqStateBadge';
 
 function progressOf({ order, accepted, neededBy }: RfqSummary, { t, format }: Wording): string {
@@ -37,7 +38,7 @@ export function RfqCard({ rfq, ...card }: RfqCardProps): ReactElement {
           {isStaff ? rfq.companyName : rfq.createdByName}
         </Text>
       )}
-      <View className="flex-row items-baseline gap-1">
+      <View className="flex-row flex-wrap items-baseline gap-x-1">
         <Text numberOfLines={1} className="shrink">
           {rfq.firstItem}
         </Text>

@@ -1,17 +1,9 @@
 import type { Rfq } from '@b2b/domain';
 import type { ReactElement } from 'react';
-import { KeyValueTable } from '../../../components/KeyValueTable';
-import { dotted, useWording } from '../wording';
+import { Facts } from '../../../components/Facts';
+import { dotted } from '../../../utils/dotted';
+import { useWording } from '../wording';
 import { RfqStateBadge } from './RfqStateBadge';
-
-type Fact = { label: string; value: string | ReactElement | false | null | undefined };
-
-/** A table of those facts that have a value. */
-export function Facts({ rows }: { rows: Fact[] }): ReactElement {
-  return (
-    <KeyValueTable rows={rows.flatMap(({ label, value }) => (value ? { label, value } : []))} />
-  );
-}
 
 export function RfqFacts({ rfq }: { rfq: Rfq }): ReactElement {
   const { t, format, isStaff } = useWording();

@@ -1,5 +1,6 @@
 import type { MatrixRow, Money, Quote, RfqLine } from '@b2b/domain';
-import { dotted, knownPricesOf, quantityOf, type Wording } from '../wording';
+import { dotted } from '../../../utils/dotted';
+import { knownPricesOf, quantityOf, type Wording } from '../wording';
 import { type Geometry, LINE_HEIGHT, linesFor, unbrokenSize } from './geometry';
 
 const NAME_SIZE = 13;

@@ -9,7 +9,8 @@ import { Input, type InputProps } from '../../../components/Input';
 import { Text } from '../../../components/Text';
 import { useFocused } from '../../../hooks/useFocused';
 import { useLanguage } from '../../../hooks/useLanguage';
-import { dotted, knownPricesOf, quantityOf, useWording } from '../wording';
+import { dotted } from '../../../utils/dotted';
+import { knownPricesOf, quantityOf, useWording } from '../wording';
 import { type LineText, textOf, type TypedLine } from './typedLines';
 
 function NumberBox({

@@ -14,7 +14,7 @@ type Outcome = { prices: (Money | null | undefined)[]; error?: undefined } | { e
 
 /** Undefined leaves a line as it is. */
 function lessPercentage(typed: string, lines: TypedLine[], { t, format }: Wording): Outcome {
-  const percent = format.readDecimal(typed.replace(/%\s*$/, ''));
+  const percent = format.readPercent(typed);
   if (percent === null || !vatRateField.safeParse(percentToRate(percent)).success)
     return { error: t('problems.vat_rate') };
   return {

@@ -6,7 +6,8 @@ import { Text } from '../../../components/Text';
 import { FormDate, FormText } from '../../../forms/fields';
 import { FormInteger } from '../../../forms/numberFields';
 import { useToday } from '../../../hooks/useToday';
-import { dotted, timeliness, useWording } from '../wording';
+import { dotted } from '../../../utils/dotted';
+import { timeliness, useWording } from '../wording';
 
 const HALF = 'grow basis-40';
 

@@ -10,7 +10,7 @@ import {
   type RfqLine,
   vatRateField,
 } from '@b2b/domain';
-import { readDecimal, writeNumber } from '../../../utils/numbers';
+import { readDecimal, readPercent, writeNumber } from '../../../utils/numbers';
 
 /** A line of the quote form: its text as typed, and what that means. Only a changed line is read again. */
 export interface TypedLine {
@@ -36,7 +36,7 @@ export function readLine({ priceText, vatText }: LineText, language: Locale): Ty
   const unitPrice = priceField.safeParse(amount).data;
   if (unitPrice === undefined) return { ...unquoted, problem: 'price' };
   if (vatText === null) return { ...unquoted, offered: { unitPrice } };
-  const percent = readDecimal(vatText, language);
+  const percent = readPercent(vatText, language);
   const vatRate = vatRateField.safeParse(percent && percentToRate(percent)).data;
   return vatRate === undefined
     ? { ...unquoted, problem: 'vat_rate' }

@@ -2,16 +2,16 @@ import type { Invite } from '@b2b/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ConfirmRequest } from '../../../components/ConfirmRequest';
 import { QueryView } from '../../../components/QueryView';
+import { RightsBadges } from '../../../components/RightsBadges';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { SwipeRow } from '../../../components/SwipeRow';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOnline } from '../../../hooks/useOnline';
 import { useListInvitesQuery, useRevokeInviteMutation } from '../../../services/teamApi';
-import { RightsBadges } from './RightsBadges';
 
 function InviteCard({ invite }: { invite: Invite }): ReactElement {
   const { t } = useTranslation();
@@ -20,22 +20,31 @@ function InviteCard({ invite }: { invite: Invite }): ReactElement {
   const [asking, setAsking] = useState(false);
   const { id, email, expired, issuedByName, expiresAt } = invite;
   return (
-    <Card className="flex-row items-center gap-2">
-      <View className="flex-1 gap-1.5">
-        <Text variant="heading">{email}</Text>
-        <RightsBadges {...invite} lapse={expired ? t('team.expired') : undefined} />
-        <Text variant="caption">
-          {t('team.invitedBy', { name: issuedByName, time: instant(expiresAt) })}
-        </Text>
-      </View>
-      <Button
-        danger
-        compact
-        variant="quiet"
-        label={t('team.revoke')}
-        aria-label={t('team.revokeFor', { email })}
-        onPress={() => setAsking(true)}
-      />
+    <>
+      <SwipeRow
+        actions={[
+          {
+            danger: true,
+            icon: 'trash-can-outline',
+            label: t('team.revokeFor', { email }),
+            shortLabel: t('team.revoke'),
+            onPress: () => setAsking(true),
+          },
+        ]}
+      >
+        {button => (
+          <Card className="flex-row items-center gap-2">
+            <View className="flex-1 gap-1.5">
+              <Text variant="heading">{email}</Text>
+              <RightsBadges {...invite} lapse={expired ? t('team.expired') : undefined} />
+              <Text variant="caption">
+                {t('team.invitedBy', { name: issuedByName, time: instant(expiresAt) })}
+              </Text>
+            </View>
+            {button}
+          </Card>
+        )}
+      </SwipeRow>
       {asking && (
         <ConfirmRequest
           title={t('team.revokeTitle')}
@@ -45,7 +54,7 @@ function InviteCard({ invite }: { invite: Invite }): ReactElement {
           onClose={() => setAsking(false)}
         />
       )}
-    </Card>
+    </>
   );
 }
 

@@ -2,9 +2,9 @@ import type { TeamMember } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RightsBadges } from '../../../components/RightsBadges';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
-import { RightsBadges } from './RightsBadges';
 
 /** What stands below a member's name, in the list and in their sheet. */
 export function MemberSummary({ member }: { member: TeamMember }): ReactElement {

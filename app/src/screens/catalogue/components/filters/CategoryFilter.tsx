@@ -8,7 +8,7 @@ import { Text } from '../../../../components/Text';
 import { categoryChosen, type Filters } from '../../../../features/search';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { useListCategoriesQuery } from '../../../../services/categoryApi';
-import { categoryRows } from '../../../catalogueAdmin/categoryRows';
+import { categoryRows } from '../../../../utils/categoryRows';
 import { CategoryRow } from './CategoryRow';
 import { ROWS_AT_FIRST, ShortList } from './ShortList';
 

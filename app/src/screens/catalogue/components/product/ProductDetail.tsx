@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Facts } from '../../../../components/Facts';
 import { FormScroll } from '../../../../components/FormScroll';
 import { KeyValueTable } from '../../../../components/KeyValueTable';
 import { Notice } from '../../../../components/Notice';
@@ -71,7 +72,7 @@ export function ProductDetail({ item, product }: ProductViewProps): ReactElement
           </>
         ) : null}
         <SectionTitle title={t('product.ordering')} className="mt-2" />
-        <KeyValueTable rows={terms.filter(({ value }) => value !== '')} />
+        <Facts rows={terms} />
       </FormScroll>
     </View>
   );

@@ -14,6 +14,7 @@ import { browsed, type Filters } from '../../../../features/search';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { dotted } from '../../../../utils/dotted';
 import type { ProductViewProps } from './ProductViewProps';
 
 /** A long name is set smaller and cut off, so that the price stays near. */
@@ -66,7 +67,7 @@ export function ProductSummary({ item, product }: ProductViewProps): ReactElemen
       >
         {item.name}
       </Text>
-      <Text variant="label">{[item.sku, item.brand].filter(Boolean).join(' · ')}</Text>
+      <Text variant="label">{dotted(item.sku, item.brand)}</Text>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Text variant="display" tone="accent" className="text-[30px] leading-[38px]">
           {format.money(item.price)}

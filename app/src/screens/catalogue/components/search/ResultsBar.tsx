@@ -3,8 +3,8 @@ import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
-import { CheckRow } from '../../../../components/CheckRow';
 import { ResultCount } from '../../../../components/products/ResultCount';
+import { RadioList } from '../../../../components/RadioList';
 import { Sheet } from '../../../../components/Sheet';
 import { sortChosen } from '../../../../features/search';
 import type { SearchResults } from '../../../../hooks/useProductSearch';
@@ -28,20 +28,15 @@ const SortButton = memo((): ReactElement => {
         className="max-w-[50%] gap-1"
       />
       <Sheet visible={open} title={t('search.sortBy')} onClose={() => setOpen(false)}>
-        <View role="radiogroup" aria-label={t('search.sortBy')}>
-          {productSorts.map(option => (
-            <CheckRow
-              key={option}
-              role="radio"
-              label={t(`search.sorts.${option}`)}
-              checked={option === sort}
-              onChange={() => {
-                dispatch(sortChosen(option));
-                setOpen(false);
-              }}
-            />
-          ))}
-        </View>
+        <RadioList
+          label={t('search.sortBy')}
+          options={productSorts.map(value => ({ value, label: t(`search.sorts.${value}`) }))}
+          value={sort}
+          onChange={chosen => {
+            dispatch(sortChosen(chosen));
+            setOpen(false);
+          }}
+        />
       </Sheet>
     </>
   );

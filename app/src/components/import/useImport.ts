@@ -1,8 +1,8 @@
 import { type ColumnChoices, type ImportReport, importReportSchema } from '@b2b/domain';
 import { useRef, useState } from 'react';
-import { hasCode, toApiError } from '../../../services/apiError';
-import type { Upload } from '../../../services/client';
-import type { PickedFile } from '../../../utils/pickedFile';
+import { hasCode, toApiError } from '../../services/apiError';
+import type { Upload } from '../../services/client';
+import type { PickedFile } from '../../utils/pickedFile';
 
 /** A file, and how to read it. */
 export interface Source {

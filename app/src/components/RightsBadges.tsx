@@ -2,8 +2,8 @@ import type { Member } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '../../../components/Badge';
-import { useFormat } from '../../../hooks/useFormat';
+import { useFormat } from '../hooks/useFormat';
+import { Badge } from './Badge';
 
 interface RightsBadgesProps extends Pick<Member, 'role' | 'orderLimit'> {
   /** Why these rights don't apply, such as "Expired". */

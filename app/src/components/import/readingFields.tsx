@@ -2,8 +2,8 @@ import type { ImportColumn, ImportReport } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SectionTitle } from '../../../components/SectionTitle';
-import { SelectField } from '../../../components/SelectField';
+import { SectionTitle } from '../SectionTitle';
+import { SelectField } from '../SelectField';
 import type { Source } from './useImport';
 
 interface ReadingProps {

@@ -1,5 +1,5 @@
 import { dayField, type ImportColumn, toMoney } from '@b2b/domain';
-import type { Format } from '../../../utils/format';
+import type { Format } from '../../utils/format';
 
 const numberColumns: readonly ImportColumn[] = ['packSize', 'vatPercent', 'stockQty', 'lowStockAt'];
 

@@ -1,7 +1,7 @@
 import { limits } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormText } from '../../../forms/fields';
+import { FormText } from './fields';
 
 export function NewPasswordField({ label }: { label: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { keyedLines, type OrderLine, type QuoteReference } from '@b2b/domain';
 
-export type LineRow<Line> = { key: string } & ({ line: Line } | { quote: QuoteReference });
+type LineRow<Line> = { key: string } & ({ line: Line } | { quote: QuoteReference });
 
 /** A cart or an order as one flat list: unlocked lines first, then each quote above its own. */
 export function rowsOf<Line extends OrderLine>(content: {

@@ -1,6 +1,6 @@
 import type { Category, CategoryNode } from '@b2b/domain';
 
-export interface CategoryRow extends Category {
+interface CategoryRow extends Category {
   /** The categories that it is in, outermost first. */
   above: CategoryNode[];
   /** "Tools › Drills" */

@@ -1,7 +1,7 @@
 import type { Address } from '@b2b/domain';
 import type { ReactElement } from 'react';
-import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
 
 interface AddressCardProps {
   address: Address;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Spinner } from '../../../components/Spinner';
-import { Text } from '../../../components/Text';
+import { Spinner } from '../Spinner';
+import { Text } from '../Text';
 import type { ImportState } from './useImport';
 
 /** The bar follows the upload. The server's own work has no known length, so it gets a spinner. */

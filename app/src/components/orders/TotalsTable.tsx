@@ -2,8 +2,8 @@ import type { Totals } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../../../components/Text';
-import { useFormat } from '../../../hooks/useFormat';
+import { useFormat } from '../../hooks/useFormat';
+import { Text } from '../Text';
 
 interface TotalsTableProps {
   totals: Totals;

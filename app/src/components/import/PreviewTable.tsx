@@ -2,9 +2,9 @@ import type { ImportColumn, ImportReport } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Field } from '../../../components/Field';
-import { Text, type TextTone } from '../../../components/Text';
-import { useFormat } from '../../../hooks/useFormat';
+import { useFormat } from '../../hooks/useFormat';
+import { Field } from '../Field';
+import { Text, type TextTone } from '../Text';
 import { spellValue } from './spellValue';
 
 const ROW_NUMBER = 'w-14 px-2.5 py-1.5';

@@ -2,16 +2,16 @@ import { type Address, endpoints } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useToast } from '../../../context/ToastContext';
-import { DeleteButton } from '../../../forms/DeleteButton';
-import { FormText } from '../../../forms/fields';
-import { FormSheet } from '../../../forms/FormSheet';
-import { useForm } from '../../../forms/useForm';
+import { useToast } from '../../context/ToastContext';
+import { DeleteButton } from '../../forms/DeleteButton';
+import { FormText } from '../../forms/fields';
+import { FormSheet } from '../../forms/FormSheet';
+import { useForm } from '../../forms/useForm';
 import {
   useCreateAddressMutation,
   useDeleteAddressMutation,
   useUpdateAddressMutation,
-} from '../../../services/companyApi';
+} from '../../services/companyApi';
 
 interface AddressSheetProps {
   /** Left out to add one. */

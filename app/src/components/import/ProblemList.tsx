@@ -7,11 +7,11 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { Text } from '../../../components/Text';
-import { useErrorText } from '../../../hooks/useErrorText';
-import { useFormat } from '../../../hooks/useFormat';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useFormat } from '../../hooks/useFormat';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
 import { spellValue } from './spellValue';
 
 const SHOWN_AT_FIRST = 3;

@@ -1,8 +1,8 @@
 import type { OrderLine, OrderState } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/Badge';
-import type { Tone } from '../../../theme/tones';
+import type { Tone } from '../../theme/tones';
+import { Badge } from '../Badge';
 
 export const stateTones: Record<OrderState, Tone> = {
   pending_approval: 'warning',
