@@ -85,6 +85,25 @@ test('check 8: Reorder', async ({ page, staff, customer: { buyer }, openAs }) =>
   await expect(seen(page, /^€11\.00/)).toBeVisible();
 });
 
+test('the second half of a double tap does not press what the first brought up', async ({
+  page,
+  staff,
+  customer: { buyer },
+  openAs,
+}) => {
+  const order = await buyer.order([await staff.addProduct({ name: 'Anchor bolt' }), 4]);
+  await openAs(buyer, `orders/${order.id}`);
+  await button(page, 'Reorder').click();
+  await button(page, 'Place order').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+
+  await quantity(page, 'Anchor bolt').fill('5');
+  await quantity(page, 'Anchor bolt').press('Enter');
+  await expect.poll(async () => (await buyer.call('getCart')).lines).toMatchObject([{ qty: 5 }]);
+  expect((await buyer.call('listOrders')).items).toHaveLength(1);
+});
+
 test('an open list and an open order follow the supplier live', async ({
   page,
   staff,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { isSecondTap } from '../utils/isSecondTap';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -47,7 +48,7 @@ export function Button({
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={event => isSecondTap(event) || onPress()}
       className={twMerge(
         'min-w-11 flex-row items-center justify-center gap-2 rounded-xl py-1.5 active:opacity-70',
         compact ? 'min-h-11 px-3' : 'min-h-12 px-5',

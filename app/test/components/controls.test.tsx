@@ -85,6 +85,19 @@ it('ignores presses on a busy button', () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
+it('takes a double tap as one press, though another button has come under the finger', () => {
+  const onPress = jest.fn();
+  const tap = (label: string, timestamp: number, pageY = 700) => {
+    render(<Button label={label} onPress={() => onPress(label)} />, { wrapper });
+    fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX: 90, pageY, timestamp } });
+  };
+  tap('Reorder', 1000);
+  tap('Place order', 1200);
+  tap('Elsewhere', 1300, 100);
+  tap('Later', 2000, 100);
+  expect(onPress.mock.calls.flat()).toEqual(['Reorder', 'Elsewhere', 'Later']);
+});
+
 it('reveals a password on request', () => {
   render(<TextField label="Password" secureTextEntry />, { wrapper });
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
