@@ -72,6 +72,30 @@ test('staff create a product in a new category, give it images and archive it', 
   });
 });
 
+test('keys alone pick a product for a price, which says its category', async ({
+  page,
+  openAs,
+  staff,
+  customer: { admin },
+}) => {
+  const { id: categoryId } = await staff.call('createCategory', {
+    body: { name: 'Ferrite beads' },
+  });
+  for (let part = 1; part <= 9; part++)
+    await staff.addProduct({ name: `GZ160${part}`, categoryId });
+  await openAs(staff, `account/customers/${admin.member.companyId}/prices`);
+  await button(page, 'Add price').click();
+  await button(page, /^Product: /).click();
+  await expect(field(page, 'Name, SKU, brand or category')).toBeFocused();
+  const last = button(page, /^GZ1609 Ferrite beads/);
+  await last.waitFor();
+  await expect(last).not.toBeInViewport();
+  for (let row = 0; row < 9; row++) await page.keyboard.press('ArrowDown');
+  await expect(last).toBeInViewport();
+  await page.keyboard.press('Enter');
+  await expect(button(page, /^Product: .*GZ1609/)).toBeVisible();
+});
+
 test('in German, staff correct an import and type prices with a decimal comma', async ({
   page,
   openAs,

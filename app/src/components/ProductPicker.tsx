@@ -1,7 +1,7 @@
 import { type FoundItem, limits } from '@b2b/domain';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ScrollView, type TextInput, View } from 'react-native';
 import { useProductSearch } from '../hooks/useProductSearch';
 import { useSearchKeys } from '../hooks/useSearchKeys';
 import { Button } from './Button';
@@ -27,6 +27,8 @@ interface ProductPickerProps {
 }
 
 const firstRows = { pageSize: 12 };
+/** In points: how much stays in view above the row that an arrow key marks. */
+const ABOVE_MARKED = 60;
 
 function OpenPicker({
   onPick,
@@ -38,8 +40,19 @@ function OpenPicker({
   const [text, setText] = useState(initialText);
   const { query, results, failure, slow } = useProductSearch(text, firstRows);
   const rows = results?.rows ?? [];
-  const keys = useSearchKeys({ text, onChangeText: setText, rows, onChoose: onPick });
+  const keys = useSearchKeys({ text, onChangeText: setText, rows, onChoose: onPick, onMove });
   const typed = text.trim();
+  const box = useRef<TextInput>(null);
+  const body = useRef<ScrollView>(null);
+  const list = useRef<View>(null);
+  const rowViews = useRef<(View | null)[]>([]);
+
+  function onMove(index: number): void {
+    if (!list.current) return;
+    rowViews.current[index]?.measureLayout(list.current, (_, top) =>
+      body.current?.scrollTo({ y: Math.max(0, top - ABOVE_MARKED), animated: false }),
+    );
+  }
 
   function content(): ReactElement {
     if (failure) return <LoadFailure error={failure} onRetry={query.refetch} />;
@@ -47,10 +60,10 @@ function OpenPicker({
     if (rows.length === 0) return <EmptyState icon="magnify-close" title={t('search.noMatch')} />;
     const unseen = results.reply.total - results.firstSimilar;
     return (
-      <View className="gap-2.5">
+      <View ref={list} className="gap-2.5">
         <ResultCount results={results} />
         {rows.map((item, index) => (
-          <View key={item.id}>
+          <View key={item.id} ref={view => void (rowViews.current[index] = view)}>
             {index === results.firstSimilar && <SimilarHeading />}
             <ProductCard
               item={item}
@@ -69,8 +82,12 @@ function OpenPicker({
     <Sheet
       {...sheet}
       tall
+      bodyRef={body}
+      // A sheet below this one takes the first focus back.
+      onOpened={() => box.current?.focus()}
       header={
         <SearchBox
+          ref={box}
           autoFocus
           busy={slow}
           placeholder={t('search.placeholder')}

@@ -2,9 +2,11 @@ import {
   createContext,
   useContext,
   useEffect,
+  useEffectEvent,
   useState,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -24,6 +26,7 @@ import { ThemeScope } from '../context/ThemeContext';
 import { ToastOutlet } from '../context/ToastContext';
 import { useIsTyping } from '../hooks/useIsTyping';
 import { useIsWide } from '../hooks/useIsWide';
+import { isSecondTap } from '../utils/isSecondTap';
 import { Button, type Action } from './Button';
 import { IconButton } from './IconButton';
 import { SectionTitle } from './SectionTitle';
@@ -43,6 +46,9 @@ interface SheetProps {
   action?: Action;
   /** Keeps its full height, for content that grows and shrinks as the user types. */
   tall?: boolean;
+  bodyRef?: Ref<ScrollView>;
+  /** Called once it has slid in. */
+  onOpened?: () => void;
 }
 
 const styles = StyleSheet.create({
@@ -52,8 +58,9 @@ const styles = StyleSheet.create({
   tall: { height: 720 },
 });
 
-function useSlideIn(distance: number): Animated.Value {
+function useSlideIn(distance: number, onOpened?: () => void): Animated.Value {
   const [offset] = useState(() => new Animated.Value(distance));
+  const onArrived = useEffectEvent(() => onOpened?.());
   useEffect(() => {
     const slide = Animated.timing(offset, {
       toValue: 0,
@@ -61,7 +68,7 @@ function useSlideIn(distance: number): Animated.Value {
       easing: Easing.out(Easing.cubic),
       useNativeDriver: Platform.OS !== 'web',
     });
-    slide.start();
+    slide.start(({ finished }) => finished && onArrived());
     return () => slide.stop();
   }, [offset]);
   return offset;
@@ -75,6 +82,8 @@ function Panel({
   footer,
   action,
   tall,
+  bodyRef,
+  onOpened,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const wide = useIsWide();
@@ -82,7 +91,7 @@ function Panel({
   // A phone on its side has no room for margins above its keyboard.
   const isTyping = useIsTyping();
   const margin = isTyping ? 4 : 48;
-  const translateY = useSlideIn(wide ? 16 : 320);
+  const translateY = useSlideIn(wide ? 16 : 320, onOpened);
   return (
     <View
       className={`flex-1 items-center bg-black/60 ${wide ? 'justify-center' : 'justify-end'}`}
@@ -98,7 +107,7 @@ function Panel({
         aria-hidden
         className="absolute inset-0"
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
+        onResponderRelease={event => isSecondTap(event) || onClose()}
       />
       <Animated.View
         style={[
@@ -125,6 +134,7 @@ function Panel({
           />
           {header ? <View className="px-5 pb-2">{header}</View> : null}
           <ScrollView
+            ref={bodyRef}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="gap-4 px-5 pb-5 pt-1"
           >
