@@ -75,6 +75,21 @@ test('a request is sent, and its quote appears without a refresh', async ({
   await expect(tab(page, 'RFQs (1)')).toBeVisible();
 });
 
+test('an upright tablet folds the list away for four quotes', async ({
+  page,
+  openAs,
+  staff,
+  customer: { buyer },
+}) => {
+  const rfq = await ask(buyer);
+  for (const price of ['1.00', '2.00', '3.00', '4.00']) await offer(staff, rfq, [price]);
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await openAs(buyer, `rfqs/${rfq.id}`);
+  await expect(button(page, 'Accept Q4')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Show list').click();
+  await expect(button(page, 'New RFQ')).toBeVisible();
+});
+
 test('staff quote from a pasted column', async ({ page, openAs, staff, customer: { buyer } }) => {
   const rfq = await ask(buyer, [
     [await staff.addProduct(), 10],

@@ -38,7 +38,7 @@ export function Screen({ title, trailing, children }: ScreenProps): ReactElement
               tone="inverse"
               icon={pane.folded ? 'arrow-collapse-right' : 'arrow-collapse-left'}
               label={t(pane.folded ? 'shell.showList' : 'shell.hideList')}
-              onPress={pane.toggleFold}
+              onPress={() => pane.setFolded(!pane.folded)}
             />
           )}
         </>

@@ -22,7 +22,7 @@ export function SplitView({ list, detail, hasDetail, listWidth }: SplitViewProps
   const sideBySide = wide && !folded;
 
   const panes = useMemo(() => {
-    const fold = { folded, toggleFold: () => setWantsFold(!folded) };
+    const fold = { folded, setFolded: setWantsFold };
     return {
       list: wide ? { side: 'list' as const, ...fold } : null,
       detail: wide ? { side: 'detail' as const, ...fold } : null,

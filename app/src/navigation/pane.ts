@@ -4,7 +4,7 @@ import { createContext } from 'react';
 interface Pane {
   side: 'list' | 'detail';
   folded: boolean;
-  toggleFold: () => void;
+  setFolded: (folded: boolean) => void;
 }
 
 /** Where a screen stands while list and detail are side by side, and otherwise null. */

@@ -85,6 +85,7 @@ function savingOf({ saving, savingLines }: Quote, rfq: Rfq, wording: Wording): F
   if (saving === null) return null;
   const detail =
     savingLines < rfq.lines.length ? t('quotes.onLines', { count: savingLines }) : undefined;
+  if (Number(saving) === 0) return { text: format.money(saving), tone: 'muted', detail };
   if (!isNegative(saving)) return { text: format.money(saving), tone: 'good', detail };
   const amount = format.money(saving.replace('-', ''));
   return { text: t('quotes.costsMore', { amount }), tone: 'bad', detail };
