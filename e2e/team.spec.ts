@@ -31,6 +31,19 @@ test('check 12: Deactivation', async ({ page, openAs, customer, browser, viewpor
   await device.close();
 });
 
+test('someone who joins is listed on the way back to the tab', async ({
+  page,
+  openAs,
+  customer: { admin },
+}) => {
+  await openAs(admin, 'account/team');
+  await expect(button(page, /\(you\)/)).toBeVisible();
+  await tab(page, 'Cart').click();
+  await admin.invite('buyer', { name: 'Nora New' });
+  await tab(page, 'Account').click();
+  await expect(button(page, /^Nora New/)).toBeVisible();
+});
+
 test('an admin invites, revokes, sets a limit and issues a reset link', async ({
   page,
   openAs,
