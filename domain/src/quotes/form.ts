@@ -1,6 +1,8 @@
 import Big from 'big.js';
 import { priceField } from '../api/fields';
+import type { Day } from '../dates';
 import { type Money, toMoney } from '../money';
+import { type FieldProblem, fieldProblem } from '../problems';
 import { readColumn, type Reading } from '../reading/column';
 import { amountColumn } from '../reading/numbers';
 
@@ -28,4 +30,9 @@ export function readPastedPrices(text: string): Reading[] {
       ? { ok: true, value: price.data }
       : { ok: false, kind: 'unreadable' };
   });
+}
+
+/** An RFQ can be needed, and a quote be valid until, today at the earliest. */
+export function pastDateProblems(path: string, day: Day | null, today: Day): FieldProblem[] {
+  return day && day < today ? [fieldProblem(path, { kind: 'past_date' })] : [];
 }

@@ -3,6 +3,7 @@ import {
   type Endpoints,
   type FieldProblem,
   fieldProblem,
+  pastDateProblems,
   quantityProblem,
   type Rfq,
 } from '@b2b/domain';
@@ -50,7 +51,7 @@ export async function createRfq(
     qty,
   }));
   const problems = await problemsOf(tx, rows);
-  if (neededBy < caller.today) problems.unshift(fieldProblem('neededBy', { kind: 'past_date' }));
+  problems.unshift(...pastDateProblems('neededBy', neededBy, caller.today));
   if (problems.length > 0) throw invalidFields(problems);
 
   const counts = { lineCount: rows.length, quoteCount: 0 };

@@ -6,6 +6,7 @@ import {
   fieldProblem,
   limits,
   offerPricer,
+  pastDateProblems,
   type Quote,
   takesQuotes,
 } from '@b2b/domain';
@@ -22,7 +23,7 @@ import { readQuote } from './readRfq';
 type QuoteForm = BodyOf<Endpoints['createQuote']>;
 
 function problemsOf({ lines, validUntil }: QuoteForm, head: RfqHead, today: Day): FieldProblem[] {
-  const problems = validUntil < today ? [fieldProblem('validUntil', { kind: 'past_date' })] : [];
+  const problems = pastDateProblems('validUntil', validUntil, today);
   const seen = new Set<number>();
   for (const [index, { rfqLineIndex }] of lines.entries()) {
     const path = `lines.${index}.rfqLineIndex`;

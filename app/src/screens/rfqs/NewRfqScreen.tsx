@@ -1,4 +1,11 @@
-import { endpoints, type FieldProblem, fieldProblem, limits, quantityProblem } from '@b2b/domain';
+import {
+  endpoints,
+  type FieldProblem,
+  fieldProblem,
+  limits,
+  pastDateProblems,
+  quantityProblem,
+} from '@b2b/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -75,9 +82,7 @@ export function NewRfqScreen(): ReactElement {
     }),
     extraProblems: values => [
       ...lineProblems(values.lines),
-      ...(values.neededBy && values.neededBy < today
-        ? [fieldProblem('neededBy', { kind: 'past_date' })]
-        : []),
+      ...pastDateProblems('neededBy', values.neededBy, today),
     ],
     onSubmit: async body => {
       const idempotencyKey = triedKey ?? uuid();

@@ -1,4 +1,4 @@
-import { addDays, type Day, endpoints, fieldProblem, type Quote, type Rfq } from '@b2b/domain';
+import { addDays, type Day, endpoints, pastDateProblems, type Quote, type Rfq } from '@b2b/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,8 +51,7 @@ export function useQuoteForm({ rfq, earlier, revises }: QuoteStart): FormState<Q
     schema: endpoints.createQuote.body,
     initialValues,
     toInput: values => ({ ...values, lines: offeredLines(values.lines), replaces: revised?.id }),
-    extraProblems: ({ validUntil }) =>
-      validUntil && validUntil < today ? [fieldProblem('validUntil', { kind: 'past_date' })] : [],
+    extraProblems: ({ validUntil }) => pastDateProblems('validUntil', validUntil, today),
     onSubmit: async body => {
       const { number } = await sendOnce(createQuote, { params: { id: rfq.id }, body });
       toast(t('quotes.form.sent', { number }));
