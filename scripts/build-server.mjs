@@ -16,7 +16,6 @@ const { metafile } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  keepNames: true,
   metafile: true,
   banner: {
     js: [

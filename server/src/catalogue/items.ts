@@ -1,7 +1,6 @@
-import { type Item, stockStateOf } from '@b2b/domain';
+import { type Item, type ResolvedPrice, stockStateOf } from '@b2b/domain';
 import type { Selectable } from 'kysely';
 import type { Tables } from '../database/tables';
-import type { PriceOf } from '../pricing/ownPrices';
 
 export const itemColumns = [
   'id',
@@ -26,8 +25,7 @@ export function thumbnailUrlOf(imageId: string | null): string | null {
   return imageId && `/images/${imageId}/thumbnail`;
 }
 
-export function toItem(row: ItemRow, priceOf: PriceOf): Item {
-  const { price, priceSource } = priceOf(row.id, row.listPrice);
+export function toItem(row: ItemRow, { price, priceSource }: ResolvedPrice): Item {
   return {
     id: row.id,
     sku: row.sku,

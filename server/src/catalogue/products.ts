@@ -36,8 +36,9 @@ export async function readProduct(db: Queryable, caller: Caller, id: string): Pr
   const isStaff = caller.role === 'staff';
   if (row.archived && !isStaff) throw new Refusal('not_found');
   const imageIds = row.coverImageId ? await readImageIds(db, id) : [];
+  const priceOf = await readOwnPrices(db, caller, [id]);
   return {
-    ...toItem(row, await readOwnPrices(db, caller, [id])),
+    ...toItem(row, priceOf(id, row.listPrice)),
     description: row.description,
     specs: Object.fromEntries(row.specs.map(({ name, value }) => [name, value])),
     specRows: row.specs,

@@ -1,6 +1,7 @@
 import { startHousekeeping } from '../housekeeping';
 import { type RunningServer, startServer } from '../server';
 import type { Settings } from '../settings';
+import { compileEarly } from './tuneRuntime';
 
 /** Under the 30 seconds that service managers commonly allow. */
 const STOP_WITHIN_MS = 25_000;
@@ -30,6 +31,7 @@ export async function runUntilStopped({ app, db, stop }: RunningServer): Promise
 }
 
 export async function serve(settings: Settings): Promise<void> {
+  compileEarly();
   const server = await startServer(settings);
   const running = runUntilStopped(server);
   console.log(`B2B Ordering is at ${server.url}/app/`);

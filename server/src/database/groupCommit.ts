@@ -7,7 +7,7 @@ interface Job {
   reject(error: unknown): void;
 }
 
-export interface Writer {
+interface Writer {
   /** Runs `work` all or nothing, and settles only once its outcome is on disk. */
   write<Result>(work: () => Promise<Result>): Promise<Result>;
   idle(): Promise<void>;

@@ -10,7 +10,7 @@ const IDS_PER_NOTIFICATION = 180;
 /** A row's `xmin` is the transaction that last wrote it. */
 const LAST_WRITTEN_PRODUCTS = 'select id from products order by age(xmin) limit 500';
 
-export interface EventRelay {
+interface EventRelay {
   /** Tells the other processes, if the transaction that `run` belongs to commits. */
   notify(run: Run, events: readonly ChangeEvent[]): Promise<void>;
   close(): Promise<void>;

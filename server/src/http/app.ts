@@ -16,8 +16,15 @@ const API_HEADERS = {
 /** The HTTP server without its routes. */
 export async function createApp(settings: Settings): Promise<FastifyInstance> {
   const app = fastify({
-    // PostgreSQL's errors quote the row at fault, which may hold a password's hash.
-    logger: { level: settings.logLevel, redact: ['err.detail', 'err.where'] },
+    logger: {
+      level: settings.logLevel,
+      // PostgreSQL's errors quote the row at fault, which may hold a password's hash.
+      redact: ['err.detail', 'err.where'],
+      // The logger's own writer hangs the process when the disk is full.
+      stream: process.stdout,
+    },
+    // Only failures are logged, so a logger for each request would be made for nothing.
+    childLoggerFactory: logger => logger,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy ?? false,
     bodyLimit: limits.jsonBytes,

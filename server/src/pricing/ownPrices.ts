@@ -34,15 +34,12 @@ export async function readTerms(
   return termsOf;
 }
 
-export function priceFrom(termsOf: ReadonlyMap<string, ContractTerm[]>, today: Day): PriceOf {
-  return (productId, listPrice) => resolvePrice(listPrice, termsOf.get(productId) ?? [], today);
-}
-
 /** What a company pays for these products on the given day. */
 export async function readOwnPrices(
   db: Queryable,
   { priceListId, today }: { priceListId: string | null; today: Day },
   productIds: readonly string[],
 ): Promise<PriceOf> {
-  return priceFrom(await readTerms(db, priceListId, productIds), today);
+  const termsOf = await readTerms(db, priceListId, productIds);
+  return (productId, listPrice) => resolvePrice(listPrice, termsOf.get(productId) ?? [], today);
 }

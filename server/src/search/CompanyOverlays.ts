@@ -81,13 +81,13 @@ export class CompanyOverlays {
   private async readPrices(entry: Entry, { today, priceListId }: Caller): Promise<void> {
     entry.pricedFor = { today, priceListId };
     const prices = new Map<number, number>();
-    for (const [seq, price] of priceListId
+    for (const [seq, { price }] of priceListId
       ? await readContractPrices(this.db, priceListId, today)
       : []) {
       const slot = this.index.slotOf(seq);
       // Another process has made the product, and its event is still on the way.
       if (slot === undefined) entry.pricedFor = null;
-      else prices.set(slot, price);
+      else prices.set(slot, Number(price));
     }
     entry.overlay.setContractPrices(prices);
   }

@@ -1,6 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
-  type ContractTerm,
   type FoundItem,
   limits,
   type LookupLine,
@@ -11,7 +10,6 @@ import type { Caller } from '../accounts/caller';
 import { toItem } from '../catalogue/items';
 import type { Database } from '../database/types';
 import { invalidField, Refusal } from '../http/refusal';
-import { priceFrom } from '../pricing/ownPrices';
 import { CompanyOverlays } from './CompanyOverlays';
 import { IndexFollower } from './IndexFollower';
 import { type ResolvedLine, resolveLine } from './query/lookup';
@@ -19,7 +17,7 @@ import { search, type SearchRequest } from './query/search';
 import { selectItems } from './reads';
 import type { Overlay } from './store/Overlay';
 
-/** The index says which products and in what order; what they cost is read fresh for each reply. */
+/** The index says which products and in what order; their rows are read fresh for each reply. */
 export class ProductSearch {
   private readonly follower: IndexFollower;
   private readonly overlays: CompanyOverlays;
@@ -50,7 +48,7 @@ export class ProductSearch {
     const found = search(this.follower.index, { ...request, includeArchived }, overlay);
     const { slots, similar, exactSku, total, correctedQuery, filtersHideMatches, facets } = found;
     const needed = [...slots, ...similar, ...(exactSku === undefined ? [] : [exactSku])];
-    const items = await this.readItems(caller, overlay, needed, includeArchived);
+    const items = await this.readItems(overlay, needed, includeArchived);
     return {
       items: itemsAt(slots, items),
       total,
@@ -77,7 +75,7 @@ export class ProductSearch {
       if (resolved[resolved.length - 1].slot === undefined) await letOthersRun();
     }
     const slots = resolved.flatMap(({ slot, candidates }) => slot ?? candidates);
-    const items = await this.readItems(caller, overlay, slots, false);
+    const items = await this.readItems(overlay, slots, false);
     return resolved.map(({ text, qty, slot, candidates }) => {
       const product = items.get(slot) ?? null;
       return {
@@ -96,7 +94,6 @@ export class ProductSearch {
   }
 
   private async readItems(
-    caller: Caller,
     overlay: Overlay,
     slots: readonly number[],
     includeArchived: boolean,
@@ -105,21 +102,12 @@ export class ProductSearch {
     if (slots.length === 0) return items;
     const { index } = this.follower;
     const slotOf = new Map(slots.map(slot => [index.seqs[slot], slot]));
-    const seqs = [...slotOf.keys()];
-    const rows = await selectItems(this.db, { seqs, priceListId: caller.priceListId });
-    const termsOf = new Map<string, ContractTerm[]>();
-    for (const { id, price, validFrom, validTo } of rows) {
-      if (price === null || validFrom === null) continue;
-      const terms = termsOf.get(id) ?? [];
-      terms.push({ price, validFrom, validTo });
-      termsOf.set(id, terms);
-    }
-    const priceOf = priceFrom(termsOf, caller.today);
-    for (const row of rows) {
+    for (const row of await selectItems(this.db, { seqs: [...slotOf.keys()] })) {
       const slot = slotOf.get(row.seq);
       // The index hears a moment late of what another process has archived.
       if (slot === undefined || (row.archived && !includeArchived)) continue;
-      items.set(slot, Object.assign(toItem(row, priceOf), { bought: overlay.hasBought(slot) }));
+      const item = toItem(row, overlay.priceOf(slot, row.listPrice));
+      items.set(slot, Object.assign(item, { bought: overlay.hasBought(slot) }));
     }
     return items;
   }

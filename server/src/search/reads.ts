@@ -1,7 +1,7 @@
 import {
   type ContractTerm,
   type Day,
-  type OrderState,
+  purchasedStates,
   stockStateOf,
   termInForce,
 } from '@b2b/domain';
@@ -65,16 +65,11 @@ export async function readInStock(
   return (await selectStock(db, { ids })).map(row => [row.seq, isInStock(row)]);
 }
 
-/** A row for each of a product's contract terms, or one without a term. One read serves a page. */
-export const selectItems = prepared(
-  ({ query, flavour }, args: { seqs: readonly number[]; priceListId: string | null }) =>
-    query
-      .selectFrom('products')
-      .leftJoin('priceEntries', join =>
-        join.on('priceListId', '=', args.priceListId).onRef('productId', '=', 'products.id'),
-      )
-      .select(['seq', ...itemColumns, 'price', 'validFrom', 'validTo'])
-      .where(flavour.isAnyOf('seq', args.seqs)),
+export const selectItems = prepared(({ query, flavour }, args: { seqs: readonly number[] }) =>
+  query
+    .selectFrom('products')
+    .select(['seq', ...itemColumns])
+    .where(flavour.isAnyOf('seq', args.seqs)),
 );
 
 /** By product `seq`: the prices of a list that are in force on the day. */
@@ -82,7 +77,7 @@ export async function readContractPrices(
   { query }: Queryable,
   priceListId: string,
   today: Day,
-): Promise<Map<number, number>> {
+): Promise<Map<number, ContractTerm>> {
   const terms = await query
     .selectFrom('priceEntries')
     .innerJoin('products', 'products.id', 'productId')
@@ -95,10 +90,8 @@ export async function readContractPrices(
     const winner = termInForce(rival ? [rival, term] : [term], today);
     if (winner) inForce.set(term.seq, winner);
   }
-  return new Map(Array.from(inForce, ([seq, { price }]) => [seq, Number(price)]));
+  return inForce;
 }
-
-const boughtStates: OrderState[] = ['submitted', 'confirmed', 'shipped', 'delivered'];
 
 /** Whether the company has bought each product that it ever ordered, or each of these orders'. */
 export async function readBought(
@@ -121,7 +114,7 @@ export async function readBought(
         .select('orderSeq')
         .where('orderLines.companyId', '=', companyId)
         .whereRef('productId', '=', 'products.id')
-        .where('state', 'in', boughtStates)
+        .where('state', 'in', purchasedStates)
         .limit(1)
         .as('boughtIn'),
     ])

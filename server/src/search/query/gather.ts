@@ -18,7 +18,7 @@ export interface Matches {
 }
 
 /** A product stays in the running while what it misses is within either bound. */
-export interface Tolerance {
+interface Tolerance {
   missedWords: number;
   /** As a share of all the terms' weight. */
   missedWeight: number;
@@ -35,7 +35,7 @@ const gradeScratch = new Scratch(new Uint8Array(0));
 const missedWordScratch = new Scratch(new Uint8Array(0));
 const missedWeightScratch = new Scratch(new Float64Array(0));
 
-export function noMatches({ size }: ProductIndex): Matches {
+function noMatches({ size }: ProductIndex): Matches {
   return { count: 0, slots: slotScratch.sized(size), scores: scoreScratch.sized(size) };
 }
 

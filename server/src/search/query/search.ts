@@ -19,7 +19,7 @@ export interface SearchRequest extends Filters {
 }
 
 /** Products are given by slot. */
-export interface SearchResult {
+interface SearchResult {
   slots: number[];
   similar: number[];
   exactSku: number | undefined;

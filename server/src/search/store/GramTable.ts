@@ -1,4 +1,4 @@
-import { IntLists } from './IntLists';
+import { IntLists, withRoom } from './IntLists';
 
 const OWN_SYMBOLS = 'abcdefghijklmnopqrstuvwxyz0123456789./-';
 const FIRST_SHARED = OWN_SYMBOLS.length + 1;
@@ -33,16 +33,29 @@ function gramsOf(word: string): number[] {
   return grams;
 }
 
+/** One of 32 bits for each pair of neighbours. A word that holds a text has all the text's bits. */
+function pairsOf(text: string): number {
+  let pairs = 0;
+  for (let at = 1; at < text.length; at++) {
+    pairs |= 1 << ((text.charCodeAt(at - 1) * 11 + text.charCodeAt(at)) % 32);
+  }
+  return pairs;
+}
+
 const needsNoCheck = (text: string): boolean => /^[a-z0-9./-]{1,3}$/.test(text);
 
 /** Finds the dictionary words that start with a text or contain it, without reading them all. */
 export class GramTable {
   private readonly lists = new IntLists(2 * AT_START);
+  /** By word: it rules most candidates out without fetching their text. */
+  private pairs = new Int32Array(0);
 
   constructor(private readonly texts: readonly string[]) {}
 
   add(word: number): void {
     const { lists } = this;
+    this.pairs = withRoom(this.pairs, word + 1);
+    this.pairs[word] = pairsOf(this.texts[word]);
     for (const gram of gramsOf(this.texts[word])) {
       const length = lists.lengths[gram];
       const isRepeat = length > 0 && lists.values[lists.starts[gram] + length - 1] === word;
@@ -60,14 +73,14 @@ export class GramTable {
   startingWith(text: string): ArrayLike<number> {
     const start = AT_START + gramAt(text, 0, Math.min(3, text.length));
     if (needsNoCheck(text)) return this.lists.get(start);
-    return this.wordsOf(this.rarest(start, text), word => word.startsWith(text));
+    return this.wordsWith(text, start, word => word.startsWith(text));
   }
 
   /** The words that hold a text of two or more characters anywhere but at their start. */
   holding(text: string): ArrayLike<number> {
     const first = gramAt(text, 0, Math.min(3, text.length));
     if (needsNoCheck(text)) return this.lists.get(first);
-    return this.wordsOf(this.rarest(first, text), word => word.includes(text, 1));
+    return this.wordsWith(text, first, word => word.includes(text, 1));
   }
 
   private rarest(first: number, text: string): number {
@@ -80,11 +93,14 @@ export class GramTable {
     return rarest;
   }
 
-  private wordsOf(gram: number, passes: (word: string) => boolean): number[] {
+  private wordsWith(text: string, first: number, passes: (word: string) => boolean): number[] {
+    const { pairs, texts } = this;
+    const needed = pairsOf(text);
     const found: number[] = [];
-    const words = this.lists.get(gram);
+    const words = this.lists.get(this.rarest(first, text));
     for (let at = 0; at < words.length; at++) {
-      if (passes(this.texts[words[at]])) found.push(words[at]);
+      const word = words[at];
+      if ((pairs[word] & needed) === needed && passes(texts[word])) found.push(word);
     }
     return found;
   }

@@ -1,3 +1,4 @@
+import { type Money, type ResolvedPrice, toMoney } from '@b2b/domain';
 import { withRoom } from './IntLists';
 import { Flag } from './ProductIndex';
 
@@ -11,6 +12,14 @@ export class Overlay {
     for (const slot of this.contractPrices.keys()) this.flags[slot] &= ~Flag.contract;
     for (const slot of prices.keys()) this.raise(slot, Flag.contract);
     this.contractPrices = prices;
+  }
+
+  /** A double holds every allowed price's twelve digits, so its text is the price again. */
+  priceOf(slot: number, listPrice: Money): ResolvedPrice {
+    const price = this.contractPrices.get(slot);
+    return price === undefined
+      ? { price: listPrice, priceSource: 'list' }
+      : { price: toMoney(String(price)), priceSource: 'contract' };
   }
 
   setBought(slot: number, isBought: boolean): void {

@@ -29,7 +29,7 @@ export interface PlacedWord {
 }
 
 /** Ends a field, so that no phrase runs from one into the next. */
-export const FIELD_END: PlacedWord = { text: '', place: Place.name, isAtom: true };
+const FIELD_END: PlacedWord = { text: '', place: Place.name, isAtom: true };
 
 function addSizeKeys(words: PlacedWord[], number: Atom, place: Place): void {
   const add = (text: string): unknown => words.push({ text, place, isAtom: false });
