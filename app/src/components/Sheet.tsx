@@ -22,6 +22,7 @@ import {
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
+import { HiddenContext } from '../context/HiddenContext';
 import { ThemeScope } from '../context/ThemeContext';
 import { ToastOutlet } from '../context/ToastContext';
 import { useIsTyping } from '../hooks/useIsTyping';
@@ -91,13 +92,14 @@ function Panel({
   // A phone on its side has no room for margins above its keyboard.
   const isTyping = useIsTyping();
   const margin = isTyping ? 4 : 48;
+  const paddingBottom = wide ? margin : 0;
   const translateY = useSlideIn(wide ? 16 : 320, onOpened);
   return (
     <View
       className={`flex-1 items-center bg-black/60 ${wide ? 'justify-center' : 'justify-end'}`}
       style={{
         paddingTop: insets.top + margin,
-        paddingBottom: wide ? margin : 0,
+        paddingBottom,
         paddingLeft: insets.left,
         paddingRight: insets.right,
       }}
@@ -186,5 +188,7 @@ function OpenSheet(props: SheetProps): ReactElement {
 
 /** Slides up on a phone and is a centred dialog on a tablet. */
 export function Sheet(props: SheetProps): ReactElement | null {
-  return props.visible ? <OpenSheet {...props} /> : null;
+  // A browser's Back or a link can lead to another tab, which a modal would go on covering.
+  const isHidden = useContext(HiddenContext);
+  return props.visible && !isHidden ? <OpenSheet {...props} /> : null;
 }
