@@ -98,3 +98,17 @@ test('a server that is down counts as offline until it is back', async ({
   await expect(seen(page, order.number)).toBeVisible();
   await expect(seen(page, /^Offline/)).toHaveCount(0);
 });
+
+test('Back to another tab leaves no sheet over it', async ({
+  page,
+  openAs,
+  customer: { buyer },
+}) => {
+  await openAs(buyer, 'orders');
+  await tab(page, 'Catalogue').click();
+  await button(page, 'Brand').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('/app/orders');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import { HiddenContext } from '../context/HiddenContext';
 
 interface LayerProps {
   hidden: boolean;
@@ -9,6 +10,7 @@ interface LayerProps {
 
 /** Fills its parent. Hidden, it keeps its state and scroll position, but nothing can reach it. */
 export function Layer({ hidden, style, children }: LayerProps): ReactElement {
+  const isInHidden = useContext(HiddenContext);
   return (
     <View
       aria-hidden={hidden}
@@ -17,7 +19,7 @@ export function Layer({ hidden, style, children }: LayerProps): ReactElement {
       className={`absolute inset-0 ${hidden ? 'opacity-0 web:invisible' : 'opacity-100'}`}
       style={style}
     >
-      {children}
+      <HiddenContext value={hidden || isInHidden}>{children}</HiddenContext>
     </View>
   );
 }

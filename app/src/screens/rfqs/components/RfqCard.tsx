@@ -38,16 +38,12 @@ export function RfqCard({ rfq, ...card }: RfqCardProps): ReactElement {
           {isStaff ? rfq.companyName : rfq.createdByName}
         </Text>
       )}
-      <View className="flex-row flex-wrap items-baseline gap-x-1">
-        <Text numberOfLines={1} className="shrink">
-          {rfq.firstItem}
-        </Text>
+      <Text numberOfLines={2}>
+        {rfq.firstItem}
         {lineCount > 1 && (
-          <Text variant="caption" className="shrink-0">
-            {t('rfqs.andMore', { count: lineCount - 1 })}
-          </Text>
+          <Text variant="caption"> {t('rfqs.andMore', { count: lineCount - 1 })}</Text>
         )}
-      </View>
+      </Text>
       <Text variant="caption">{dotted(quotes, progressOf(rfq, wording))}</Text>
       {rfq.awaitingOrder && <Badge tone="warning" label={t('rfqs.awaitingOrder')} />}
       {isStaff && rfq.unanswered && quoteCount > 0 && (

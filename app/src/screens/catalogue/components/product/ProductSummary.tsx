@@ -27,20 +27,20 @@ function CategoryPath({ path }: { path: NonNullable<Filters['category']>[] }): R
   const navigation = useNavigation();
   const wide = useIsWide();
   return (
-    <View className="-my-3 min-h-11 flex-row flex-wrap items-center gap-x-0.5">
+    <View className="-my-3 min-h-11 flex-row items-center gap-x-0.5">
       {path.map((category, index) => (
         <Fragment key={category.id}>
           {index > 0 && <Icon name="chevron-right" size={14} />}
           <Pressable
             role="button"
             aria-label={t('product.browse', { name: category.name })}
-            className="min-h-11 max-w-full justify-center active:opacity-60"
+            className="min-h-11 min-w-11 shrink justify-center active:opacity-60"
             onPress={() => {
               dispatch(browsed({ category }));
               if (!wide) navigation.navigate('Catalogue');
             }}
           >
-            <Text variant="label" tone="accent">
+            <Text variant="label" tone="accent" numberOfLines={2}>
               {category.name}
             </Text>
           </Pressable>

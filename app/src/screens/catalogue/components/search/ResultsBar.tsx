@@ -45,7 +45,7 @@ const SortButton = memo((): ReactElement => {
 /** The count with any correction, and the sort. It keeps its height, so that the list never jumps. */
 export const ResultsBar = memo(({ results }: { results: SearchResults }): ReactElement => {
   return (
-    <View className="min-h-11 flex-row items-center gap-2 pl-4 pr-2">
+    <View className="mb-1 min-h-11 flex-row items-center gap-2 pl-4 pr-2">
       <ResultCount results={results} />
       {results.reply.total > 0 && <SortButton />}
     </View>
