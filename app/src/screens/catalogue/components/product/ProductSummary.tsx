@@ -40,7 +40,7 @@ function CategoryPath({ path }: { path: NonNullable<Filters['category']>[] }): R
               if (!wide) navigation.navigate('Catalogue');
             }}
           >
-            <Text variant="label" tone="accent" numberOfLines={2}>
+            <Text variant="label" tone="accent" numberOfLines={1}>
               {category.name}
             </Text>
           </Pressable>
