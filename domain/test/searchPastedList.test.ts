@@ -21,6 +21,21 @@ it.each([
   'AB-100\tHex bolt, zinc\t10',
   '\tAB-100\t\t10\t',
   'AB-100 10,',
+  'AB-100 (10)',
+  'AB-100=10',
+  'AB-100:10',
+  'AB-100 10 pcs, please',
+  '10 pcs of AB-100',
+  '10 AB-100',
+  '10\tAB-100\tHex bolt',
+  '| AB-100 | 10 |',
+  'SKU: AB-100, Qty: 10',
+  'SKU: AB-100 Qty: 10',
+  'Art.-Nr. AB-100 10 Stück',
+  'Item\tSKU\tQty\n1\tAB-100\t10',
+  'Product\tItem no.\tQuantity (pcs)\nHex bolt\tAB-100\t10',
+  'Pos;Bestellnummer;Bestellmenge\n1;AB-100;10',
+  'Pos\tSKU\tQty\tNote\n1\tAB-100\t10',
 ])('reads %j as 10 of AB-100', line => {
   expect(likeliest(line)).toEqual([{ sku: 'AB-100', qty: 10 }]);
 });
@@ -43,6 +58,9 @@ it.each([
   'AB-100,1,000',
   'AB-100\tBolt\t10\t8',
   'AB-100 2,5',
+  'AB-100\t8.00\t10',
+  'AB-100 10 boxes',
+  '1\tAB-100\t10',
 ])('does not guess the quantity of %j', line => {
   expect(likeliest(line)).toEqual([{ sku: 'AB-100', qty: null }]);
 });
@@ -59,6 +77,11 @@ it('keeps both readings where a SKU may end in a number', () => {
   expect(parsePastedList('DIN 933 8')).toEqual([
     { text: 'DIN 933 8', readings: [{ sku: 'DIN 933', qty: 8 }, { sku: 'DIN 933 8' }] },
   ]);
+});
+
+it('keeps both readings where a row may start with its number, and never swaps two numbers', () => {
+  expect(parsePastedList('1;AB-100;10')[0].readings).toContainEqual({ sku: '1', qty: 10 });
+  expect(parsePastedList('12 4711')[0].readings.map(({ sku }) => sku)).toEqual(['12', '12 4711']);
 });
 
 it('skips blank lines, rules and a header, and takes the columns that the header names', () => {

@@ -2,7 +2,7 @@ import { limits } from '../limits';
 import { bareText } from './fold';
 
 /** Offsets into a text, as `slice` takes them. */
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }
