@@ -3,7 +3,7 @@ import { readCategories } from '../catalogue/categoryTree';
 import type { ChangeEvent } from '../database/events';
 import type { Queryable } from '../database/types';
 import { readInStock, readProductsAfter, readProductsBy } from './reads';
-import { ProductIndex } from './store/ProductIndex';
+import { type IndexedProduct, ProductIndex } from './store/ProductIndex';
 import { Turns } from './Turns';
 
 /** Indexed between two turns of the event loop, in a few tens of milliseconds. */
@@ -71,8 +71,19 @@ export class IndexFollower {
 
   private readProducts(column: 'id' | 'seq', keys: (string | number)[]): Promise<void> {
     return this.inBatches(keys, async batch =>
-      this.index.upsert(await readProductsBy(this.db, column, batch)),
+      this.upsert(await readProductsBy(this.db, column, batch)),
     );
+  }
+
+  /** Another process may have made a product's category, whose event is still on the way. */
+  private async upsert(products: IndexedProduct[]): Promise<void> {
+    const { index, db } = this;
+    const lacksCategory = products.some(
+      ({ categoryId }) => categoryId && !index.categories.find(categoryId),
+    );
+    const moved = lacksCategory ? index.replaceCategories(await readCategories(db)) : [];
+    index.upsert(products);
+    if (moved.length > 0) index.upsert(await readProductsBy(db, 'seq', moved));
   }
 
   private async readStock(ids: string[]): Promise<void> {

@@ -17,7 +17,10 @@ import { search, type SearchRequest } from './query/search';
 import { selectItems } from './reads';
 import type { Overlay } from './store/Overlay';
 
-/** The index says which products and in what order; their rows are read fresh for each reply. */
+/**
+ * The index says which products and in what order, and the company's overlay gives their contract
+ * prices. The rest of each row is read fresh for the reply.
+ */
 export class ProductSearch {
   private readonly follower: IndexFollower;
   private readonly overlays: CompanyOverlays;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { ClientRequest } from '../../src/client/apiClient';
 import { inDays, type Person } from '../support/people';
@@ -96,6 +97,28 @@ describe('the next search after a change', () => {
       { ...garden, count: 1 },
       { ...saws, parentId: garden.id, count: 1 },
     ]);
+  });
+
+  it("has a product's category before the event of another process that made it", async () => {
+    const category = { id: randomUUID(), name: 'Saws', parentId: null };
+    await site.server.db.transact(tx =>
+      tx.query.insertInto('categories').values(category).execute(),
+    );
+    await staff.addProduct({ sku: 'K1', name: 'Bow 600', categoryId: category.id });
+    expect(await skus(buyer, { q: 'saws', categoryId: category.id })).toEqual(['K1']);
+  });
+
+  it('has a contract price that was changed, and not one that was deleted', async () => {
+    const product = await staff.addProduct({ sku: 'K1', listPrice: '10.00' });
+    for (const price of ['0.0009', '99999999.9999']) {
+      await agree(product, price);
+      expect((await find(buyer, {})).items).toMatchObject([{ price, priceSource: 'contract' }]);
+    }
+    await staff.call('deletePrice', {
+      params: { id: customer.id, productId: product.id },
+      query: { validFrom: inDays(0) },
+    });
+    expect((await find(buyer, {})).items).toMatchObject([{ price: '10.00', priceSource: 'list' }]);
   });
 
   it('follows the stock and the purchases of an order and of its cancelling', async () => {
@@ -202,6 +225,15 @@ describe('a pasted list', () => {
       ['AB-105'],
       ['GONE1'],
       [],
+    ]);
+  });
+
+  it("does not take a row's number for the SKU that it also is", async () => {
+    for (const sku of ['1', 'AB-100']) await staff.addProduct({ sku });
+    expect(await lookUp('1;AB-100;10', '2;AB-100;10', '12 AB-100')).toMatchObject([
+      { product: null, candidates: [{ sku: 'AB-100' }, { sku: '1' }] },
+      { product: { sku: 'AB-100' }, qty: null },
+      { product: { sku: 'AB-100' }, qty: 12 },
     ]);
   });
 

@@ -77,6 +77,9 @@ it.each([
   ['lm111733', 'Chip LM1117-3.3'],
   ['1/2" valve', 'Valve 1/2 in.'],
   ['0.5 inch valve', 'Valve 1/2 in.'],
+  ['half inch valve', 'Valve 1/2 in.'],
+  ['three-quarter liter oil', 'Oil 0,75 l'],
+  ['eight foot ladder', 'Ladder 8 ft.'],
   ['60w lamp', 'Lamp 60-Watt'],
   ['oil 0.75l', 'Oil 0,75 l'],
   ['oil 750ml', 'Oil 0,75 l'],
@@ -118,6 +121,12 @@ it('matches a one-character word only at the start of a word', () => {
   expect(find('nitrile v').total).toBe(0);
 });
 
+it('finds the German compounds that end in a typed plural, and no English neighbour', () => {
+  const shop = shopOf('Flügelmutter M8', 'Muttertagskarte', 'Planter');
+  expect(shop.find('muttern')).toMatchObject({ items: ['Flügelmutter M8'], correctedQuery: null });
+  expect(shop.find('lantern').total).toBe(0);
+});
+
 it('browses below two characters', () => {
   expect(find('q').total).toBe(find('').total);
   expect(find('').total).toBeGreaterThan(30);
@@ -151,6 +160,13 @@ describe('a word that matches nothing', () => {
       similar: ['String trimmer'],
     });
     expect(shop.find('weed trough').correctedQuery).toBe('feed trough');
+  });
+
+  it('is read with umlauts for its ae, oe and ue', () => {
+    const shop = shopOf('Spreizdübel', 'Müllsack', 'Separator');
+    expect(shop.find('duebel').items).toEqual(['Spreizdübel']);
+    expect(shop.find('muellsaecke').items).toEqual(['Müllsack']);
+    expect(shop.find('aerator').total).toBe(0);
   });
 
   it('stays if it is a number, or two slips from a short word', () => {
@@ -190,6 +206,19 @@ describe('similar products', () => {
     const { similar } = shopOf(worse, better, 'Confetti cannon').find(typed);
     expect(similar[0]).toBe(better);
     expect(similar).toContain(worse);
+  });
+
+  it.each([
+    ['hex blot m8', 'Hex bolt M8 × 40 zinc plated'],
+    ['cable tires', 'Cable ties 300 mm black'],
+  ])('start with what was meant where the slip in %s is part of the catalogue', (typed, meant) => {
+    const others = ['Blotting paper', 'Hex nut M8', 'Fat Tire ale', ...Array(30).fill('USB cable')];
+    const { correctedQuery, similar } = shopOf(...others, meant).find(typed);
+    expect([correctedQuery, similar[0]]).toEqual([null, meant]);
+  });
+
+  it('include the part number whose digits were read as letters', () => {
+    expect(find('AB-1OOO')).toMatchObject({ total: 0, correctedQuery: null, similar: ['Nut'] });
   });
 
   it('keep some places for the noun that was asked for', () => {

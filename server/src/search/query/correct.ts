@@ -2,10 +2,10 @@ import { foldText } from '@b2b/domain';
 import type { Dictionary } from '../store/Dictionary';
 import type { ProductIndex } from '../store/ProductIndex';
 import { slotOfPosting } from '../store/WordIndex';
-import { countsAsWord } from '../text/queryTerms';
+import { countsAsWord, parseQuery } from '../text/queryTerms';
 import { isSlipsApart } from '../text/slips';
 import { gather, keepMatches } from './gather';
-import type { ResolvedTerm } from './resolve';
+import { type ResolvedTerm, resolveTerm } from './resolve';
 import { Scratch } from './Scratch';
 
 export type IsVisible = (slot: number) => boolean;
@@ -16,6 +16,7 @@ const SHORTEST_ALONE = 4;
 const SHORTEST_WITH_ANY_START = 6;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 const SHORTEST_HALF = 3;
+const SHORTEST_WITH_UMLAUT = 5;
 const MOST_CONTEXT_WORDS = 3;
 
 /** Log-likelihood points for a candidate. */
@@ -133,6 +134,14 @@ function correctionOf(evidence: Evidence, typed: string): string | undefined {
   return candidates.sort((a, b) => b.points - a.points || (a.text < b.text ? -1 : 1))[0]?.text;
 }
 
+/** "Duebel" is typed for "Dübel", which may stand only inside a compound or in its singular. */
+function withUmlauts({ index, isVisible }: Evidence, typed: string): string | undefined {
+  const folded = typed.replace(/(?<=\p{L}a|[ou])e(?!s?$)/gu, '');
+  if (folded === typed || folded.length < SHORTEST_WITH_UMLAUT) return undefined;
+  const [term] = parseQuery(folded).terms;
+  return isKnown(index, resolveTerm(index, term), isVisible) ? folded : undefined;
+}
+
 /** Replaces whole words, and leaves the rest of the query as it was typed. */
 function respell(typed: string, corrections: Map<string, string>): string {
   return typed.replace(
@@ -166,7 +175,7 @@ export function correctQuery(
   const evidence = { index, isVisible, context, hasContext: count > 0, hasOtherWords };
   const corrections = new Map<string, string>();
   for (const text of new Set(misspelt.map(({ term }) => term.text))) {
-    const correction = correctionOf(evidence, text);
+    const correction = correctionOf(evidence, text) ?? withUmlauts(evidence, text);
     if (correction) corrections.set(text, correction);
   }
   for (let at = 0; at < count; at++) context[slots[at]] = 0;

@@ -21,10 +21,13 @@ function relatedWords({ words }: ProductIndex, resolved: ResolvedTerm): Resolved
   const exact = dictionary.find(text);
   const isDoubtful =
     text.length >= SHORTEST_MISSPELT && (!exact || postings.lengths[exact] <= RARE);
+  const respelt = isDoubtful ? wordsWithSlips(dictionary, text, 1) : [];
+  // "Tire" has scored for "tires" already.
+  const same = respelt.length > 0 ? sameWords(dictionary, text) : [];
   const groups: WordGroup[] = [
     { words: parts, quality: Quality.part, match: 'whole' },
     {
-      words: isDoubtful ? wordsWithSlips(dictionary, text, 1) : [],
+      words: respelt.filter(word => !same.includes(word)),
       quality: Quality.respelt,
       match: 'whole',
     },

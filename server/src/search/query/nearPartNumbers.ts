@@ -11,6 +11,10 @@ const MOST_TERMS_OF_A_CODE = 3;
 const isPartNumber = (text: string): boolean =>
   /\d/.test(text) && text.length >= (/\D/.test(text) ? 4 : 5);
 
+/** On a worn label, 0 reads as O and 1 as I or l, often more than once. */
+const withDigits = (text: string): string =>
+  text.replace(/\d[\doil]*/g, run => run.replaceAll('o', '0').replace(/[il]/g, '1'));
+
 function nearGroups(dictionary: Dictionary, text: string, match: WordGroup['match']): WordGroup[] {
   if (!isPartNumber(text)) return [];
   // One slip cannot spoil both halves.
@@ -19,7 +23,8 @@ function nearGroups(dictionary: Dictionary, text: string, match: WordGroup['matc
     dictionary.grams.startingWith(text.slice(0, middle)),
     dictionary.grams.holding(text.slice(Math.min(middle + 1, text.length - 2))),
   ];
-  const words: number[] = [];
+  const misread = withDigits(text) === text ? undefined : dictionary.find(withDigits(text));
+  const words = misread ? [misread] : [];
   for (const candidates of sharingHalf) {
     for (let at = 0; at < candidates.length; at++) {
       if (Math.abs(dictionary.lengths[candidates[at]] - text.length) > 1) continue;

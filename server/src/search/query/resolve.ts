@@ -45,6 +45,7 @@ const Quality = {
   insideSku: 0.6,
 };
 const SHORTEST_IN_COMPOUND = 5;
+const SHORTEST_COMPOUND_FRONT = 3;
 const weightByKind: Record<Term['kind'], number> = {
   word: 1,
   code: 1,
@@ -71,6 +72,14 @@ function wholeWords(dictionary: Dictionary, text: string): { same: number[]; kin
   const singular = dictionary.find(germanSingularOf(text) ?? '');
   if (singular) found.kin.push(singular);
   return found;
+}
+
+/** "Flügelmutter" for "Muttern": a German compound ends in its noun. "Planter" is no lantern. */
+function compoundsOf({ grams, texts }: Dictionary, singular: string): number[] {
+  const shortest = singular.length + SHORTEST_COMPOUND_FRONT;
+  return Array.from(grams.holding(singular)).filter(
+    word => texts[word].length >= shortest && texts[word].endsWith(singular),
+  );
 }
 
 /** The word itself, its plural or singular, and its other spellings. */
@@ -112,6 +121,8 @@ function groupsOf(dictionary: Dictionary, reading: Reading & { text: string }): 
   if (match === 'part' && text.length > 1) {
     const inWord = text.length < SHORTEST_IN_COMPOUND ? Quality.insideWord : Quality.insideCompound;
     add(dictionary.grams.holding(text), isNumber ? Quality.insideNumber : inWord, 'part');
+    const singular = germanSingularOf(text);
+    if (singular) add(compoundsOf(dictionary, singular), Quality.insideCompound, 'part');
   }
   return groups;
 }

@@ -54,6 +54,18 @@ const stemOfVariant = new Map(
 
 const numberWords = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
+const spelledNumbers = new Map([
+  ...numberWords.map((word, at) => [word, at + 1] as const),
+  ['half', 1 / 2],
+  ['quarter', 1 / 4],
+  ['quarters', 1 / 4],
+  ['eighth', 1 / 8],
+  ['eighths', 1 / 8],
+]);
+
+/** The value of "six" or "half". */
+export const spelledValueOf = (word: string): number | undefined => spelledNumbers.get(word);
+
 /** What a word has in common with its plural and its other spellings, if it can have any. */
 export function meaningOf(word: string): string | undefined {
   if (/^[a-z]{2,30}$/.test(word)) {

@@ -1,7 +1,7 @@
 import { bareText, foldText, limits } from '@b2b/domain';
 import { type Atom, type Chunk, isFractional, isSpelled, joinedText, readChunks } from './atoms';
-import { detailWords, fillerWords, otherCountOf } from './meaning';
-import { inInches, measureKey, pairKey } from './units';
+import { detailWords, fillerWords, otherCountOf, spelledValueOf } from './meaning';
+import { inInches, measureKey, pairKey, units } from './units';
 
 /** One way in which a product can match a term. `quality` is 1 for the best. */
 export type Reading = { quality: number } & (
@@ -95,6 +95,18 @@ function termsOfChunk(chunk: Chunk, byAtom: TermsByAtom): Term[] {
   return terms;
 }
 
+/** The size that "six inch" or "three quarter inch" spells, if its number ends at this atom. */
+function spelledSizeAt(atoms: Atom[], at: number): { key: string; parts: Atom[] } | undefined {
+  const value = spelledValueOf(atoms[at].text);
+  const next = atoms[at + 1];
+  // "Two in one" is no size.
+  const unit = value && next && !fillerWords.has(next.text) && units.get(next.text);
+  if (!unit) return undefined;
+  const count = value < 1 ? spelledValueOf(atoms[at - 1]?.text) : undefined;
+  const key = measureKey(String(value * (count ?? 1)), unit);
+  return { key, parts: atoms.slice(count ? at - 1 : at, at + 2) };
+}
+
 /** Lets the terms of "12 feet" or "2 x 4" match by the size that they spell together. */
 function addSizeReadings(atoms: Atom[], byAtom: TermsByAtom): void {
   const sized = new Map<Term, Reading[]>();
@@ -109,6 +121,8 @@ function addSizeReadings(atoms: Atom[], byAtom: TermsByAtom): void {
     const parts = unit ? [atom, atoms[at + 1]] : [atom];
     const isSide = timesAfter !== undefined || atoms.some(other => other.timesAfter === atom);
     if (unit) add(measureKey(text, unit), isSide ? ONE_SIDE : 1, ...parts);
+    const spelled = spelledSizeAt(atoms, at);
+    if (spelled) add(spelled.key, 1, ...spelled.parts);
     if (timesAfter) {
       const before = atoms.slice(atoms.indexOf(timesAfter), at);
       add(pairKey(timesAfter.text, text), 1, ...before, ...parts);
@@ -144,7 +158,9 @@ function addJoinedReadings(terms: Term[]): void {
 
 function markHead(terms: Term[]): void {
   const detailAt = terms.findIndex((term, at) => at > 0 && detailWords.has(term.text));
-  const head = terms.slice(0, detailAt < 0 ? undefined : detailAt).findLast(t => t.kind === 'word');
+  const head = terms
+    .slice(0, detailAt < 0 ? undefined : detailAt)
+    .findLast(term => term.kind === 'word' && !term.isSize);
   if (head) head.isHead = true;
 }
 
