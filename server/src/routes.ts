@@ -10,16 +10,19 @@ import { importRoutes } from './imports/routes';
 import { orderRoutes } from './orders/routes';
 import { priceRoutes } from './pricing/routes';
 import { rfqRoutes } from './rfqs/routes';
-import { startSearchRoutes } from './search/routes';
+import { ProductSearch } from './search/ProductSearch';
+import { searchRoutes } from './search/routes';
 
 export async function addRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  // Loads the index first, so that the server listens only once search is ready.
+  const search = await ProductSearch.start(services.db);
   const routes = [
     ...signInRoutes,
     ...teamRoutes,
     ...companyRoutes,
     ...catalogueRoutes,
-    ...(await startSearchRoutes(services.db)),
-    ...priceRoutes,
+    ...searchRoutes(search),
+    ...priceRoutes(search),
     ...importRoutes,
     ...cartRoutes,
     ...orderRoutes,

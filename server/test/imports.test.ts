@@ -300,9 +300,9 @@ describe('the preview', () => {
 
 describe('importing contract prices', () => {
   const termsOf = async (q: string) =>
-    (await site.staff.call('listPrices', { params: { id: acme.id }, query: { q } })).items.map(
-      ({ price, validFrom, validTo }) => [price, validFrom, validTo],
-    );
+    (await site.staff.call('listPrices', { params: { id: acme.id }, query: { q } })).items
+      .filter(({ sku }) => sku.toLowerCase() === q.toLowerCase())
+      .map(({ price, validFrom, validTo }) => [price, validFrom, validTo]);
 
   it("starts today by default, and becomes the buyer's price", async () => {
     const { id } = await site.staff.addProduct({ sku: '00420' });

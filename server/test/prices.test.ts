@@ -61,3 +61,15 @@ it('replaces, supersedes, lists and deletes entries', async () => {
   await staff.call('deletePrice', { params: { id, productId }, query: { validFrom: inDays(-1) } });
   expect(await priceFor(buyer)).toBe('8.00 contract');
 });
+
+it("finds a price list's products by a search, also those whose price is yet to start", async () => {
+  const { id, save } = await contract();
+  await save('9', inDays(0));
+  const [listed] = await Promise.all([1, 2].map(() => staff.addProduct({ name: 'Ratchet strap' })));
+  const body = { productId: listed.id, price: '4', validFrom: inDays(3) };
+  await staff.call('savePrice', { params: { id }, body });
+  expect(await staff.call('listPrices', { params: { id }, query: { q: 'straps' } })).toMatchObject({
+    total: 1,
+    items: [{ sku: listed.sku, status: 'upcoming' }],
+  });
+});

@@ -20,7 +20,8 @@ export type PriceEntry = z.infer<typeof priceEntrySchema>;
 
 export const priceEndpoints = {
   listPrices: {
-    summary: "A customer's contract prices, in catalogue order; `q` is part of a SKU or name",
+    summary:
+      "A customer's contract prices, in catalogue order; `q` keeps the 100 best matches of a product search",
     method: 'GET',
     path: '/companies/:id/prices',
     access: staff,

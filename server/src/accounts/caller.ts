@@ -1,5 +1,5 @@
 import type { Day, Member, Profile, Supplier } from '@b2b/domain';
-import { now, todayIn } from '../clock';
+import { thisSecond, todayIn } from '../clock';
 import { prepared } from '../database/prepared';
 import type { Queryable } from '../database/types';
 import { Refusal } from '../http/refusal';
@@ -48,7 +48,7 @@ const selectCaller = prepared(({ query }, args: { hash: string; now: string }) =
 );
 
 export async function findCaller(db: Queryable, accessToken: string): Promise<Caller | null> {
-  const [row] = await selectCaller(db, { hash: digest(accessToken), now: now() });
+  const [row] = await selectCaller(db, { hash: digest(accessToken), now: thisSecond() });
   if (!row) return null;
   const { id, companyId, role, orderLimit, signInId, priceListId, timeZone } = row;
   return { id, companyId, role, orderLimit, signInId, priceListId, today: todayIn(timeZone) };

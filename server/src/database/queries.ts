@@ -1,21 +1,39 @@
 import type { Page } from '@b2b/domain';
-import { type InsertObject, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Tables } from './tables';
-import type { Transaction } from './types';
+import type { Flavour, Transaction } from './types';
 
-/** Keeps a statement within both databases' limits on parameters. */
-const ROWS_PER_INSERT = 1000;
+const ROWS_PER_INSERT = 50;
 
+const insertTexts = new WeakMap<Flavour, Map<string, string>>();
+
+/** Building an insert costs more than running it, so each shape is built once. */
+function insertText(tx: Transaction, table: string, columns: string[], rowCount: number): string {
+  const texts = insertTexts.get(tx.flavour) ?? new Map<string, string>();
+  insertTexts.set(tx.flavour, texts);
+  const shape = [table, rowCount, ...columns].join();
+  let text = texts.get(shape);
+  if (!text) {
+    const rows = sql.join(Array(rowCount).fill(sql`(${sql.join(columns)})`));
+    const into = sql`${sql.table(table)} (${sql.join(columns.map(sql.ref))})`;
+    text = sql`insert into ${into} values ${rows}`.compile(tx.query).sql;
+    texts.set(shape, text);
+  }
+  return text;
+}
+
+/** The first row's fields are the columns. */
 export async function insertRows<Table extends keyof Tables>(
   tx: Transaction,
   table: Table,
-  rows: readonly InsertObject<Tables, Table>[],
+  rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {});
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await tx.query
-      .insertInto(table)
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .execute();
+    const some = rows.slice(start, start + ROWS_PER_INSERT) as Record<string, unknown>[];
+    const values = [];
+    for (const row of some) for (const column of columns) values.push(row[column] ?? null);
+    await tx.run(insertText(tx, table, columns, some.length), values, true);
   }
 }
 

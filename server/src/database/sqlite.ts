@@ -41,8 +41,7 @@ export function withScratchDatabase<Result>(
 }
 
 /** A full disk rolls the transaction back, after which a statement would commit by itself. */
-function runInTransactionOn(connection: Sqlite.Database): Run {
-  const run = runOn(connection);
+function whileInTransaction(connection: Sqlite.Database, run: Run): Run {
   return (text, parameters, reusable) =>
     connection.inTransaction
       ? run(text, parameters, reusable)
@@ -58,11 +57,15 @@ export function openSqlite(file: string, feed: ChangeFeed): Database {
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
   const writer = groupCommitWriter(writing);
-  const inTransaction = queryable(sqliteFlavour, runInTransactionOn(writing));
-  // Its own connection, so that reads neither wait for a long write nor see half of one.
-  const reading = new Sqlite(file, { readonly: true });
   // A page of search results reads rows from all over the file; mapped, they need no system call.
-  reading.pragma(`mmap_size = ${MAPPED_BYTES}`);
+  writing.pragma(`mmap_size = ${MAPPED_BYTES}`);
+  const reading = new Sqlite(file, { readonly: true });
+  const [onWriting, onReading] = [runOn(writing), runOn(reading)];
+  const inTransaction = queryable(sqliteFlavour, whileInTransaction(writing, onWriting));
+  // A commit empties every other connection's cache, so reads prefer the writer's. During a write
+  // they use their own, and neither wait for it nor see half of it.
+  const read: Run = (text, parameters, reusable) =>
+    (writing.inTransaction ? onReading : onWriting)(text, parameters, reusable);
 
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const events: ChangeEvent[] = [];
@@ -79,7 +82,7 @@ export function openSqlite(file: string, feed: ChangeFeed): Database {
   }
 
   return {
-    ...queryable(sqliteFlavour, runOn(reading)),
+    ...queryable(sqliteFlavour, read),
     transact,
     snapshot: work =>
       lend(new Sqlite(file, { readonly: true }).exec('begin'), db => work(sqliteSnapshot(db))),

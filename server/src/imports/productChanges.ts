@@ -1,9 +1,5 @@
-import { type Insertable, sql } from 'kysely';
-import { insertRows } from '../database/queries';
-import type { Tables } from '../database/tables';
+import { sql } from 'kysely';
 import type { Queryable, Transaction } from '../database/types';
-
-const ROWS_PER_STATEMENT = 50;
 
 /** What an import can set. */
 export interface ImportedFields {
@@ -75,23 +71,6 @@ export function differences(
 ): Partial<ImportedFields> | undefined {
   const changed = fieldsOf(given).filter(f => given[f] !== undefined && given[f] !== stored[f]);
   return changed.length > 0 ? Object.fromEntries(changed.map(f => [f, given[f]])) : undefined;
-}
-
-/** Builds one statement and runs it again and again, so the rows must all have the same fields. */
-export async function insertProducts(
-  tx: Transaction,
-  rows: readonly Insertable<Tables['products']>[],
-): Promise<void> {
-  let text: string | undefined;
-  let start = 0;
-  for (; start + ROWS_PER_STATEMENT <= rows.length; start += ROWS_PER_STATEMENT) {
-    const some = rows.slice(start, start + ROWS_PER_STATEMENT);
-    text ??= tx.query.insertInto('products').values(some).compile().sql;
-    const values: unknown[] = [];
-    for (const row of some) values.push(...Object.values(row));
-    await tx.run(text, values, true);
-  }
-  await insertRows(tx, 'products', rows.slice(start));
 }
 
 /** Changes many products in one statement. A field that a change lacks keeps its value. */

@@ -13,7 +13,6 @@ import {
   differences,
   givenFields,
   type ImportedFields,
-  insertProducts,
   type ProductChange,
   readStored,
   saveChanges,
@@ -67,7 +66,7 @@ async function apply(tx: Transaction, { categories, created, changed }: Changes)
   const createdIds: string[] = [];
   for await (const batch of batchesOf(created)) {
     const rows = batch.map(product => newProductRow(product, vatRate));
-    await insertProducts(tx, rows);
+    await insertRows(tx, 'products', rows);
     createdIds.push(...rows.map(row => row.id));
   }
 

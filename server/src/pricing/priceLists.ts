@@ -10,9 +10,10 @@ import {
   termStatus,
 } from '@b2b/domain';
 import { readCustomer } from '../accounts/companies';
-import { containsText, idsOf, readPage } from '../database/queries';
+import { idsOf, readPage } from '../database/queries';
 import type { Queryable, Transaction } from '../database/types';
 import { found, invalidField } from '../http/refusal';
+import type { ProductSearch } from '../search/ProductSearch';
 import { readTerms } from './ownPrices';
 
 export type ProductTerm = ContractTerm & { productId: string };
@@ -88,23 +89,21 @@ async function toEntries(
 
 export async function listPrices(
   db: Queryable,
+  search: ProductSearch,
   companyId: string,
   { q, ...paging }: QueryOf<Endpoints['listPrices']>,
   today: Day,
 ): Promise<Page<PriceEntry>> {
   const priceListId = await priceListIdOf(db, companyId);
   if (!priceListId) return { items: [], total: 0, ...paging };
+  const sought = q ? await search.findListed({ companyId, priceListId, today }, q) : [];
   // Product ids rise with time, so the key alone pages the list in catalogue order.
   const page = await readPage(
     db.query
       .selectFrom('priceEntries')
       .select(['productId', 'price', 'validFrom', 'validTo'])
       .where('priceListId', '=', priceListId)
-      .$if(q !== '', all =>
-        all
-          .innerJoin('products', 'products.id', 'productId')
-          .where(({ or }) => or([containsText('sku', q), containsText('name', q)])),
-      )
+      .$if(q !== '', all => all.where(db.flavour.isAnyOf('productId', sought)))
       .orderBy('productId')
       .orderBy('validFrom', 'desc'),
     paging,

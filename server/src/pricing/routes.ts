@@ -1,10 +1,11 @@
 import { endpoints } from '@b2b/domain';
-import { route } from '../http/route';
+import { type Route, route } from '../http/route';
+import type { ProductSearch } from '../search/ProductSearch';
 import { deletePrice, listPrices, savePrice } from './priceLists';
 
-export const priceRoutes = [
+export const priceRoutes = (search: ProductSearch): Route[] => [
   route(endpoints.listPrices, ({ db, caller, params, query }) =>
-    listPrices(db, params.id, query, caller.today),
+    listPrices(db, search, params.id, query, caller.today),
   ),
 
   route(endpoints.savePrice, ({ db, caller, params, body }) =>

@@ -14,6 +14,8 @@ const BYTES_PER_COMPANY = 4096;
 /** Past this many changed orders it is as cheap to read all of the company's purchases. */
 const MOST_CHANGED_ORDERS = 50;
 
+export type CompanyToday = Pick<Caller, 'companyId' | 'priceListId' | 'today'>;
+
 interface Entry {
   overlay: Overlay;
   turns: Turns;
@@ -52,7 +54,7 @@ export class CompanyOverlays {
     }
   }
 
-  of(caller: Caller): Promise<Overlay> {
+  of(caller: CompanyToday): Promise<Overlay> {
     const { companyId, today, priceListId } = caller;
     const entry = this.entries.get(companyId) ?? {
       overlay: new Overlay(),
@@ -78,16 +80,16 @@ export class CompanyOverlays {
     });
   }
 
-  private async readPrices(entry: Entry, { today, priceListId }: Caller): Promise<void> {
+  private async readPrices(entry: Entry, { today, priceListId }: CompanyToday): Promise<void> {
     entry.pricedFor = { today, priceListId };
-    const prices = new Map<number, number>();
-    for (const [seq, { price }] of priceListId
+    const prices = new Map<number, number | null>();
+    for (const [seq, term] of priceListId
       ? await readContractPrices(this.db, priceListId, today)
       : []) {
       const slot = this.index.slotOf(seq);
       // Another process has made the product, and its event is still on the way.
       if (slot === undefined) entry.pricedFor = null;
-      else prices.set(slot, Number(price));
+      else prices.set(slot, term ? Number(term.price) : null);
     }
     entry.overlay.setContractPrices(prices);
   }

@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
+  endpoints,
   type FoundItem,
   limits,
   type LookupLine,
@@ -10,7 +11,7 @@ import type { Caller } from '../accounts/caller';
 import { toItem } from '../catalogue/items';
 import type { Database } from '../database/types';
 import { invalidField, Refusal } from '../http/refusal';
-import { CompanyOverlays } from './CompanyOverlays';
+import { CompanyOverlays, type CompanyToday } from './CompanyOverlays';
 import { IndexFollower } from './IndexFollower';
 import { type ResolvedLine, resolveLine } from './query/lookup';
 import { search, type SearchRequest } from './query/search';
@@ -91,9 +92,18 @@ export class ProductSearch {
     });
   }
 
-  private async overlayOf(caller: Caller): Promise<Overlay> {
+  /** The ids of the best matches, a page at most, among the products on a company's price list. */
+  async findListed(company: CompanyToday, q: string): Promise<string[]> {
+    const overlay = await this.overlayOf(company);
+    const query = { q, pageSize: limits.pageSize, includeArchived: true };
+    const request = { ...endpoints.searchProducts.query.parse(query), listed: true };
+    const { slots } = search(this.follower.index, request, overlay);
+    return itemsAt(slots, await this.readItems(overlay, slots, true)).map(item => item.id);
+  }
+
+  private async overlayOf(company: CompanyToday): Promise<Overlay> {
     await this.follower.catchUp();
-    return this.overlays.of(caller);
+    return this.overlays.of(company);
   }
 
   private async readItems(

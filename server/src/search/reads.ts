@@ -72,23 +72,22 @@ export const selectItems = prepared(({ query, flavour }, args: { seqs: readonly 
     .where(flavour.isAnyOf('seq', args.seqs)),
 );
 
-/** By product `seq`: the prices of a list that are in force on the day. */
+/** By product `seq`: the term in force on the day, if any, for each product on a price list. */
 export async function readContractPrices(
   { query }: Queryable,
   priceListId: string,
   today: Day,
-): Promise<Map<number, ContractTerm>> {
+): Promise<Map<number, ContractTerm | undefined>> {
   const terms = await query
     .selectFrom('priceEntries')
     .innerJoin('products', 'products.id', 'productId')
     .select(['seq', 'price', 'validFrom', 'validTo'])
     .where('priceListId', '=', priceListId)
     .execute();
-  const inForce = new Map<number, ContractTerm>();
+  const inForce = new Map<number, ContractTerm | undefined>();
   for (const term of terms) {
     const rival = inForce.get(term.seq);
-    const winner = termInForce(rival ? [rival, term] : [term], today);
-    if (winner) inForce.set(term.seq, winner);
+    inForce.set(term.seq, termInForce(rival ? [rival, term] : [term], today));
   }
   return inForce;
 }

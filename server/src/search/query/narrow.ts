@@ -10,6 +10,7 @@ export interface Filters {
   contract: boolean;
   bought: boolean;
   includeArchived: boolean;
+  listed?: boolean;
 }
 
 /** By code: how many matches pass every filter but the facet's own. Reused by the next search. */
@@ -46,6 +47,7 @@ export function narrow(
   const needed =
     (filters.inStock ? Flag.inStock : 0) |
     (filters.contract ? Flag.contract : 0) |
+    (filters.listed ? Flag.listed : 0) |
     (filters.bought ? Flag.bought : 0);
   const judged = needed | (filters.includeArchived ? 0 : Flag.archived);
   const own = overlay.flags;

@@ -17,7 +17,7 @@ const lengthPenalty = Float64Array.from({ length: 256 }, (_, words) => 0.07 * Ma
 
 /** By flags. Together they are worth a few words of name length, so they only break near ties. */
 const preference = Float64Array.from(
-  { length: 16 },
+  { length: 32 },
   (_, flags) =>
     (flags & Flag.bought ? 0.028 : 0) +
     (flags & Flag.contract ? 0.014 : 0) +

@@ -4,20 +4,23 @@ import { Flag } from './ProductIndex';
 
 /** What one company's own prices and orders add to the catalogue, by slot. */
 export class Overlay {
-  /** The `contract` and `bought` flags. It ends after the last slot that has one. */
+  /** The `contract`, `listed` and `bought` flags. It ends after the last slot that has one. */
   flags = new Uint8Array(0);
-  contractPrices: ReadonlyMap<number, number> = new Map();
+  contractPrices: ReadonlyMap<number, number | null> = new Map();
 
-  setContractPrices(prices: ReadonlyMap<number, number>): void {
-    for (const slot of this.contractPrices.keys()) this.flags[slot] &= ~Flag.contract;
-    for (const slot of prices.keys()) this.raise(slot, Flag.contract);
-    this.contractPrices = prices;
+  /** Takes every product on the price list, with null where no price holds today. */
+  setContractPrices(listed: ReadonlyMap<number, number | null>): void {
+    for (const slot of this.contractPrices.keys()) this.flags[slot] &= Flag.bought;
+    for (const [slot, price] of listed) {
+      this.raise(slot, Flag.listed | (price === null ? 0 : Flag.contract));
+    }
+    this.contractPrices = listed;
   }
 
   /** A double holds every allowed price's twelve digits, so its text is the price again. */
   priceOf(slot: number, listPrice: Money): ResolvedPrice {
-    const price = this.contractPrices.get(slot);
-    return price === undefined
+    const price = this.contractPrices.get(slot) ?? null;
+    return price === null
       ? { price: listPrice, priceSource: 'list' }
       : { price: toMoney(String(price)), priceSource: 'contract' };
   }

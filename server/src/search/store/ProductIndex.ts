@@ -20,7 +20,8 @@ export interface IndexedProduct {
   archived: boolean;
 }
 
-export const Flag = { inStock: 1, contract: 2, bought: 4, archived: 8 } as const;
+/** `listed` is for a product on the company's price list, whether or not that price holds today. */
+export const Flag = { inStock: 1, contract: 2, bought: 4, archived: 8, listed: 16 } as const;
 
 /** The searchable catalogue. A product keeps its slot for good, and each column is by slot. */
 export class ProductIndex {

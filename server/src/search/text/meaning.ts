@@ -42,13 +42,26 @@ const variants = [
   'pc pcs',
 ];
 
-/** A short word's last "s" is seldom a plural: "gas", "abs", "ups". */
-const stemOf = (word: string): string => (word.length > 3 ? stemmer(word) : word);
+const MOST_KEPT_STEMS = 50_000;
+/** The stemmer runs a dozen patterns, and names and queries repeat their words. */
+const stems = new Map<string, string>();
+
+function stemOf(word: string): string {
+  // A short word's last "s" is seldom a plural: "gas", "abs", "ups".
+  if (word.length <= 3) return word;
+  let stem = stems.get(word);
+  if (stem === undefined) {
+    if (stems.size === MOST_KEPT_STEMS) stems.clear();
+    stem = stemmer(word);
+    stems.set(word, stem);
+  }
+  return stem;
+}
 
 const stemOfVariant = new Map(
   variants.flatMap(line => {
-    const stems = line.split(' ').map(stemOf);
-    return stems.map(stem => [stem, stems[0]] as const);
+    const spellings = line.split(' ').map(stemOf);
+    return spellings.map(stem => [stem, spellings[0]] as const);
   }),
 );
 
