@@ -15,7 +15,7 @@ function brandFacet(
   findBrand: string,
 ): Facets['brands'] {
   const { byCode } = brands;
-  const sought = bareText(findBrand);
+  const sought = findBrand && bareText(findBrand);
   const codes: number[] = [];
   for (let code = 1; code < byCode.length; code++) {
     if (counts[code] > 0 && (!sought || byCode[code].bareName.includes(sought))) codes.push(code);

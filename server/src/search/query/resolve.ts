@@ -182,28 +182,53 @@ export function narrowedTo(
   return { ...term, groups, cost: lists.reduce((sum, list) => sum + postingCount(words, list), 0) };
 }
 
+/** What one reading finds, with the postings of each group and of all the phrases' anchors. */
+interface Lookup {
+  groups: WordGroup[];
+  groupPostings: number[];
+  phrases: Phrase[];
+  phrasePostings: number;
+}
+
+function lookupOf(words: WordIndex, groups: WordGroup[], phrases: Phrase[]): Lookup {
+  const groupPostings = groups.map(group => postingCount(words, group.words));
+  const phrasePostings = phrases.reduce((sum, one) => sum + postingCount(words, one.anchors), 0);
+  return { groups, groupPostings, phrases, phrasePostings };
+}
+
+function lookUp(words: WordIndex, reading: Reading): Lookup {
+  const text = reading.match === 'phrase' ? reading.texts.join(' ') : reading.text;
+  return words.remember(`${reading.match} ${reading.quality} ${text}`, () =>
+    reading.match === 'phrase'
+      ? lookupOf(words, [], spacedPhrase(words, reading.texts, reading.quality))
+      : lookupOf(words, groupsOf(words.dictionary, reading), []),
+  );
+}
+
 /** Looks a term's readings up in the dictionary, and weighs the term by how rare it is. */
 export function resolveTerm({ words, size }: ProductIndex, term: Term): ResolvedTerm {
+  const lookups = term.readings.map(reading => lookUp(words, reading));
+  if (term.kind === 'word') {
+    const split = (): Lookup => lookupOf(words, [], splitPhrases(words, term.text));
+    lookups.unshift(words.remember(`split ${term.text}`, split));
+  }
   const groups: WordGroup[] = [];
-  const phrases = term.kind === 'word' ? splitPhrases(words, term.text) : [];
-  for (const reading of term.readings) {
-    if (reading.match === 'phrase') {
-      phrases.push(...spacedPhrase(words, reading.texts, reading.quality));
-    } else groups.push(...groupsOf(words.dictionary, reading));
+  const phrases: Phrase[] = [];
+  for (const lookup of lookups) {
+    groups.push(...lookup.groups);
+    phrases.push(...lookup.phrases);
   }
   let cost = 0;
   let frequency = 1;
   // Looser matches make a term less rare only so far as it has no better ones.
   const best = Math.max(...groups.map(group => group.quality));
-  for (const group of groups) {
-    const count = postingCount(words, group.words);
-    cost += count;
-    frequency += count * (group.quality / best) ** 3;
-  }
-  for (const { anchors } of phrases) {
-    const count = postingCount(words, anchors);
-    cost += count;
-    frequency += count / 10;
+  for (const lookup of lookups) {
+    cost += lookup.phrasePostings;
+    frequency += lookup.phrasePostings / 10;
+    lookup.groupPostings.forEach((count, at) => {
+      cost += count;
+      frequency += count * (lookup.groups[at].quality / best) ** 3;
+    });
   }
   const emphasis = term.isHead ? HEAD_WEIGHT : weightByKind[term.kind];
   return { term, groups, phrases, cost, weight: emphasis * Math.log(2 + size / frequency) };

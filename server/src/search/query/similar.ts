@@ -37,7 +37,8 @@ function gatherSimilar(
   near: WordGroup[][],
   hints: ResolvedTerm[],
 ): Matches {
-  const nearOnly = gather(index, [{ ...terms[0], groups: [...new Set(near.flat())], phrases: [] }]);
+  const groups = [...new Set(near.flat())];
+  const nearOnly = gather(index, groups.length > 0 ? [{ ...terms[0], groups, phrases: [] }] : []);
   if (terms.length === 1) return nearOnly;
   const unseen = new Set(nearOnly.slots.subarray(0, nearOnly.count));
   const words = terms

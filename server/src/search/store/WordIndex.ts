@@ -12,6 +12,8 @@ export const isAtomToken = (token: number): boolean => (token & 1) === 1;
 const tokenOf = (word: number, place: Place, isAtom: boolean): number =>
   (word << 4) | (place << 1) | Number(isAtom);
 
+const MOST_REMEMBERED = 10_000;
+
 /** Which products hold each word, and which words each product holds. */
 export class WordIndex {
   readonly dictionary = new Dictionary();
@@ -19,6 +21,18 @@ export class WordIndex {
   readonly postings = new IntLists();
   /** By slot: the product's words in order. */
   readonly tokens = new IntLists();
+  private readonly remembered = new Map<string, unknown>();
+
+  /** Keeps a look-up until the next write: each keystroke repeats the words typed before it. */
+  remember<Found>(key: string, lookUp: () => Found): Found {
+    let found = this.remembered.get(key) as Found | undefined;
+    if (found === undefined) {
+      if (this.remembered.size === MOST_REMEMBERED) this.remembered.clear();
+      found = lookUp();
+      this.remembered.set(key, found);
+    }
+    return found;
+  }
 
   tokenise(words: readonly PlacedWord[]): number[] {
     return words.map(({ text, place, isAtom }) =>
@@ -28,6 +42,7 @@ export class WordIndex {
 
   /** Replaces the words of these slots. Each posting list is swept once for the whole batch. */
   write(batch: ReadonlyMap<number, readonly number[]>): void {
+    this.remembered.clear();
     const changed = [...batch].filter(([slot, tokens]) => !this.holds(slot, tokens));
     const formerWords = this.clear(changed.map(([slot]) => slot));
     for (const [slot, tokens] of changed) {
