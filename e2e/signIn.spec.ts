@@ -88,9 +88,11 @@ test('a reset link works while someone else is signed in', async ({
 test('a deactivated member is returned to sign-in', async ({ page, openAs, customer }) => {
   await openAs(customer.buyer);
   await expect(tab(page, 'Orders')).toBeVisible();
+  // An open app would hear of it at once, so it is closed meanwhile.
+  await page.goto('/health');
   const params = { id: customer.buyer.member.id };
   await customer.admin.call('updateMember', { params, body: { active: false } });
-  await page.reload();
+  await page.goto('/app/');
   await expect(seen(page, /^You have been signed out/)).toBeVisible();
   await expect(page).toHaveURL('/app/sign-in');
 });
