@@ -13,12 +13,7 @@ export default defineConfig({
     iconSubset(here('src')),
     rnw({
       jsxImportSource: 'nativewind',
-      babel: {
-        plugins: [
-          ['module:react-native-dotenv', { path: here('.env'), quiet: true }],
-          'react-native-worklets/plugin',
-        ],
-      },
+      babel: { plugins: ['react-native-worklets/plugin'] },
     }),
   ],
   css: { postcss: { plugins: [tailwindcss(here('tailwind.config.ts'))] } },

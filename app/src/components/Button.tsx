@@ -18,8 +18,7 @@ export interface Action {
   onPress: () => void;
 }
 
-export interface ButtonProps
-  extends Action, Pick<PressableProps, 'aria-label' | 'testID' | 'className'> {
+export interface ButtonProps extends Action, Pick<PressableProps, 'aria-label' | 'className'> {
   variant?: keyof typeof frames;
   icon?: IconName;
   danger?: boolean;

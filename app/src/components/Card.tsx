@@ -16,7 +16,6 @@ interface CardProps {
   className?: string;
   /** Places the card: margins, width, flex. */
   frameClassName?: string;
-  'aria-label'?: string;
   testID?: string;
 }
 
@@ -28,7 +27,6 @@ export function Card({
   corner,
   className,
   frameClassName,
-  'aria-label': label,
   testID,
 }: CardProps): ReactElement {
   const content = twMerge('grow rounded-2xl p-3', className);
@@ -41,7 +39,6 @@ export function Card({
       {onPress ? (
         <Pressable
           role="button"
-          aria-label={label}
           onPress={() => onPress()}
           className={`${content} active:opacity-70`}
           {...ariaCurrent(selected)}

@@ -17,7 +17,6 @@ export function DateField({
   value,
   onChange,
   min,
-  max,
   clearable,
   ...field
 }: DateFieldProps): ReactElement {
@@ -76,7 +75,6 @@ export function DateField({
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
           value={toDate(shownDay)}
           minimumDate={min ? toDate(min) : undefined}
-          maximumDate={max ? toDate(max) : undefined}
           locale={i18n.language}
           themeVariant={scheme}
           accentColor={accent}

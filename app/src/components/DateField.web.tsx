@@ -4,7 +4,7 @@ import type { DateFieldProps } from './DateFieldProps';
 import { Field, fieldFrame } from './Field';
 
 /** The browser's own date input, which can always be cleared. */
-export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, min, ...field }: DateFieldProps): ReactElement {
   return (
     <Field {...field}>
       <input
@@ -13,7 +13,7 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
         aria-invalid={Boolean(field.error)}
         value={value}
         min={min}
-        max={max ?? '9999-12-31'}
+        max="9999-12-31"
         onChange={event => onChange(event.target.value)}
         className={`${fieldFrame(field)} box-border w-full border-solid px-3.5 font-semibold text-[16px] text-ink focus:border-accent`}
         style={{ colorScheme: useScheme() }}

@@ -5,7 +5,6 @@ export interface DateFieldProps extends FieldProps {
   value: string;
   onChange: (date: string) => void;
   min?: string;
-  max?: string;
   /** Offers a way back to no date. */
   clearable?: boolean;
 }

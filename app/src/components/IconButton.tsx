@@ -19,7 +19,6 @@ interface IconButtonProps extends Action {
   busy?: boolean;
   disabled?: boolean;
   className?: string;
-  testID?: string;
 }
 
 export function IconButton({
@@ -31,14 +30,12 @@ export function IconButton({
   busy = false,
   disabled = false,
   className,
-  testID,
 }: IconButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={busy}
-      testID={testID}
       disabled={disabled || busy}
       onPress={() => onPress()}
       className={twMerge(

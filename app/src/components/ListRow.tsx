@@ -48,7 +48,7 @@ export function ListRow({
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </View>
-      {typeof trailing === 'string' ? <Text tone="muted">{trailing}</Text> : trailing}
+      {trailing}
       {chevron && <Icon name="chevron-right" />}
     </>
   );

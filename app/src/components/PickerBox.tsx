@@ -9,7 +9,6 @@ import { Text } from './Text';
 interface PickerBoxProps extends Action {
   value: string | undefined;
   icon: IconName;
-  placeholder?: string;
   error?: string;
   disabled?: boolean;
 }
@@ -19,13 +18,12 @@ export function PickerBox({
   label,
   value,
   icon,
-  placeholder,
   error,
   disabled,
   onPress,
 }: PickerBoxProps): ReactElement {
   const { t } = useTranslation();
-  const shown = value ?? placeholder ?? t('kit.choose');
+  const shown = value ?? t('kit.choose');
   return (
     <Pressable
       role="button"

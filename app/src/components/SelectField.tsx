@@ -11,19 +11,14 @@ import { Text } from './Text';
 const FINDER_FROM = 8;
 const MOST_ROWS = 60;
 
-export interface SelectFieldProps<Value extends string> extends ChoiceFieldProps<Value> {
-  placeholder?: string;
-}
-
 /** One of many options, chosen in a sheet. */
 export function SelectField<Value extends string>({
   options,
   value,
   onChange,
   disabled,
-  placeholder,
   ...field
-}: SelectFieldProps<Value>): ReactElement {
+}: ChoiceFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [query, setQuery] = useState('');
@@ -43,7 +38,6 @@ export function SelectField<Value extends string>({
         label={field.label}
         error={field.error}
         value={options.find(option => option.value === value)?.label}
-        placeholder={placeholder}
         icon="chevron-down"
         disabled={disabled}
         onPress={() => setOpen(true)}

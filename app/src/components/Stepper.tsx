@@ -16,7 +16,6 @@ interface StepperProps {
   /** A typed number arrives unchanged, so that the caller can say what is wrong with it. */
   onChange: (value: number) => void;
   step?: number;
-  min?: number;
   max?: number;
   /** Turns the minus into a bin at the lowest value; also called when 0 is typed. */
   onRemove?: () => void;
@@ -32,7 +31,6 @@ export function Stepper({
   value,
   onChange,
   step = 1,
-  min = step,
   max = Number.MAX_SAFE_INTEGER,
   onRemove,
   live,
@@ -49,7 +47,7 @@ export function Stepper({
 
   // From a number between two steps, the buttons go to the nearest step on that side.
   const shown = Number(text);
-  const above = Math.max(min, (Math.floor(shown / step) + 1) * step);
+  const above = (Math.floor(shown / step) + 1) * step;
   const below = Math.min(Math.ceil(shown / step) - 1, Math.floor(max / step)) * step;
 
   const stepTo = (next: number): void => {
@@ -79,7 +77,7 @@ export function Stepper({
   return (
     <View className={twMerge('flex-row', className)}>
       <View className={`flex-row items-center rounded-[14px] ${track}`}>
-        {below < min && onRemove ? (
+        {below < step && onRemove ? (
           <IconButton
             icon="trash-can-outline"
             tone="bad"
@@ -93,7 +91,7 @@ export function Stepper({
             icon="minus"
             tone="accent"
             label={t('kit.decrease', { label })}
-            disabled={disabled || below < min}
+            disabled={disabled || below < step}
             onPress={() => stepTo(below)}
             className={key}
           />

@@ -26,7 +26,7 @@ export function TextField({
   const [revealed, setRevealed] = useState(false);
   return (
     <Field label={label} error={error} hint={hint} className={className}>
-      <View className={fieldFrame({ error, focused, disabled: input.editable === false })}>
+      <View className={fieldFrame({ error, focused })}>
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}

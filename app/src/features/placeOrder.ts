@@ -4,7 +4,7 @@ import { v4 as uuid } from 'uuid';
 import { hasCode, isRefusal } from '../services/apiError';
 import { keepCart } from '../services/cartApi';
 import { orderApi } from '../services/orderApi';
-import type { AppThunk } from '../store';
+import type { AppThunk } from '../state';
 import { orderPlaced, orderRefused, type OrderRequest, orderSent, orderUnanswered } from './cart';
 
 /** A key that is refused as used has made an order already, which only its own request gets back. */

@@ -1,5 +1,5 @@
 import { endpoints, type Tokens } from '@b2b/domain';
-import type { AppThunk } from '../store';
+import type { AppThunk } from '../state';
 import { signedIn, signedOut } from './session';
 
 /** The device forgets the tokens whether or not the server hears of it. */

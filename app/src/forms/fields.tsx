@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ChoiceField, type ChoiceFieldProps } from '../components/ChoiceField';
 import { DateField } from '../components/DateField';
 import type { DateFieldProps } from '../components/DateFieldProps';
-import { SelectField, type SelectFieldProps } from '../components/SelectField';
+import { SelectField } from '../components/SelectField';
 import { TextField, type TextFieldProps } from '../components/TextField';
 import { useFormField } from './useFormField';
 
@@ -52,7 +52,7 @@ export function FormChoice({ name, ...props }: Bound<ChoiceFieldProps<string>>):
   return <ChoiceField {...props} value={value} error={error} onChange={onChange} />;
 }
 
-export function FormSelect({ name, ...props }: Bound<SelectFieldProps<string>>): ReactElement {
+export function FormSelect({ name, ...props }: Bound<ChoiceFieldProps<string>>): ReactElement {
   const { value, error, onChange } = useFormField<string | null>(name);
   return <SelectField {...props} value={value} error={error} onChange={onChange} />;
 }

@@ -11,7 +11,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
 import { editQueued } from '../features/cart';
 import { selectSavedCart } from '../services/cartApi';
-import type { RootState } from '../store';
+import type { RootState } from '../state';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 const selectCart = createSelector(

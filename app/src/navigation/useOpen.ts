@@ -11,9 +11,7 @@ interface Open {
   product: (id: string) => void;
   cart: () => void;
   order: (id: string) => void;
-  rfq: (id: string) => void;
   newRfq: () => void;
-  account: () => void;
 }
 
 type Destination<Tab extends keyof TabParams> = Extract<TabParams[Tab], { screen: string }>;
@@ -40,9 +38,7 @@ export function useOpen(): Open {
       product: id => go('CatalogueTab', { screen: 'Product', params: { id } }),
       cart: () => go('CartTab', { screen: 'Cart' }),
       order: id => go('OrdersTab', { screen: 'Order', params: { id } }),
-      rfq: id => go('RfqsTab', { screen: 'Rfq', params: { id } }),
       newRfq: () => go('RfqsTab', { screen: 'NewRfq' }),
-      account: () => go('AccountTab', { screen: 'Account' }),
     };
   }, [navigation, container]);
 }

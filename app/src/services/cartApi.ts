@@ -1,5 +1,5 @@
 import { type Cart, endpoints } from '@b2b/domain';
-import type { AppThunk } from '../store';
+import type { AppThunk } from '../state';
 import { api } from './api';
 import { mutation, query } from './bind';
 import { onReply } from './onReply';

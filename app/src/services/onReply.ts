@@ -1,4 +1,4 @@
-import type { AppDispatch, AppThunk } from '../store';
+import type { AppDispatch, AppThunk } from '../state';
 
 type Started<Reply> = { dispatch: unknown; queryFulfilled: Promise<{ data: Reply }> };
 

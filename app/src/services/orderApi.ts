@@ -1,5 +1,5 @@
 import { type Cart, endpoints, type Order } from '@b2b/domain';
-import type { AppThunk } from '../store';
+import type { AppThunk } from '../state';
 import { api, type Tag } from './api';
 import { mutation, pagedQuery, query } from './bind';
 import { keepCart } from './cartApi';

@@ -4,7 +4,7 @@ import { editDropped, editSaved } from '../features/cart';
 import { api } from '../services/api';
 import { isRefusal, toApiError } from '../services/apiError';
 import { cartApi, keepCart, selectSavedCart } from '../services/cartApi';
-import type { AppDispatch, AppThunk, RootState } from '../store';
+import type { AppDispatch, AppThunk, RootState } from '../state';
 
 const RETRY_MS = 2_000;
 

@@ -8,7 +8,7 @@ import { useOnline } from '../hooks/useOnline';
 import { useAppDispatch } from '../hooks/useStore';
 import { api } from '../services/api';
 import { serverUrl } from '../services/serverUrl';
-import type { AppThunk } from '../store';
+import type { AppThunk } from '../state';
 
 const PROBE_EVERY_MS = 2_000;
 const PROBE_TIMEOUT_MS = 10_000;

@@ -5,7 +5,7 @@ import { useOnline } from '../hooks/useOnline';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { api, type Tag } from '../services/api';
 import { serverUrl } from '../services/serverUrl';
-import type { AppThunk } from '../store';
+import type { AppThunk } from '../state';
 
 const staleAfter: Record<LiveChannel, Tag[]> = { orders: ['Order', 'Cart'], rfqs: ['Rfq', 'Cart'] };
 

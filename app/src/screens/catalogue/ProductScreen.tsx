@@ -1,13 +1,12 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 import { LoadFailure, StaleNotice } from '../../components/QueryView';
 import { SkeletonList } from '../../components/SkeletonList';
+import { useAppStore } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
 import { isRefusal } from '../../services/apiError';
 import { useGetProductQuery } from '../../services/productApi';
-import type { RootState } from '../../store';
 import { ProductDetail } from './components/product/ProductDetail';
 import { selectSavedRow } from './savedRow';
 
@@ -15,7 +14,7 @@ import { selectSavedRow } from './savedRow';
 export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
   const { t } = useTranslation();
   const { id } = route.params;
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const row = useMemo(() => selectSavedRow(store.getState(), id), [store, id]);
   const query = useGetProductQuery({ params: { id } }, { refetchOnMountOrArgChange: true });
   const failure = query.isFetching ? undefined : query.error;

@@ -1,5 +1,5 @@
 import { endpoints, type Item, type SearchReply } from '@b2b/domain';
-import type { RootState } from '../../store';
+import type { RootState } from '../../state';
 
 /** A product as the latest search that listed it saw it: in memory, or else in the offline copies. */
 export function selectSavedRow({ api, offlineCopies }: RootState, id: string): Item | undefined {

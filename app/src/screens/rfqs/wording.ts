@@ -1,4 +1,4 @@
-import type { Quote, RfqLine } from '@b2b/domain';
+import type { Quote, Rfq, RfqLine } from '@b2b/domain';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +27,15 @@ export function nameOf({ number, label }: Quote): string {
 
 export function quantityOf({ qty, unit }: RfqLine, { t, format }: Wording): string {
   return unit ? format.quantity(qty, unit) : t('quotes.quantity', { qty });
+}
+
+/** "3 of 4 lines" */
+export function coverageOf(
+  { linesCovered }: Pick<Quote, 'linesCovered'>,
+  rfq: Rfq,
+  { t }: Wording,
+): string {
+  return t('quotes.covered', { covered: linesCovered, all: rfq.lines.length });
 }
 
 export function ownPriceLabel({ t, isStaff }: Wording): string {

@@ -1,16 +1,15 @@
 import { type Cart, cartSchema, endpoints, fieldProblem } from '@b2b/domain';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 import { useToast } from '../../../context/ToastContext';
 import { detailsChanged, type OrderRequest } from '../../../features/cart';
 import { placeOrder } from '../../../features/placeOrder';
 import { Form } from '../../../forms/Form';
 import { useForm } from '../../../forms/useForm';
+import { useAppStore } from '../../../hooks/useStore';
 import { useOpen } from '../../../navigation/useOpen';
 import { hasCode, toApiError } from '../../../services/apiError';
 import { useListAddressesQuery } from '../../../services/companyApi';
-import type { AppStore } from '../../../store';
 import { ChangesSheet } from './ChangesSheet';
 
 interface CheckoutProps {
@@ -24,7 +23,7 @@ export function Checkout({ cart, onPlaced, children }: CheckoutProps): ReactElem
   const { t } = useTranslation();
   const toast = useToast();
   const open = useOpen();
-  const { dispatch, getState, persistor } = useStore() as AppStore;
+  const { dispatch, getState, persistor } = useAppStore();
   const addresses = useListAddressesQuery().data?.items;
   const [initialValues] = useState(() => getState().cart.details);
   const [review, setReview] = useState<{ seen: Cart; current: Cart }>();

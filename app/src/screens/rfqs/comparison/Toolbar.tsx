@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from '../../../components/Button';
 import { CheckRow } from '../../../components/CheckRow';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import { RadioList } from '../../../components/RadioList';
+import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { Sheet } from '../../../components/Sheet';
 import { nameOf, useWording } from '../wording';
 
@@ -94,17 +94,14 @@ export function Toolbar({
           onPress={() => setSheet('choose')}
         />
       </ChipRow>
-      <Sheet visible={sheet === 'sort'} title={t('quotes.sortBy')} onClose={close}>
-        <RadioList
-          label={t('quotes.sortBy')}
-          options={quoteSorts.map(value => ({ value, label: t(`quotes.sorts.${value}`) }))}
-          value={sort}
-          onChange={chosen => {
-            onChange({ sort: chosen });
-            close();
-          }}
-        />
-      </Sheet>
+      <ChoiceSheet
+        visible={sheet === 'sort'}
+        label={t('quotes.sortBy')}
+        options={quoteSorts.map(value => ({ value, label: t(`quotes.sorts.${value}`) }))}
+        value={sort}
+        onChange={chosen => onChange({ sort: chosen })}
+        onClose={close}
+      />
       <Sheet
         visible={sheet === 'choose'}
         title={t('quotes.choose')}

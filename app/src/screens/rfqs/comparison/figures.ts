@@ -2,7 +2,7 @@ import { compareMoney, type Money, type Quote, type Revision, type Rfq } from '@
 import type { ComponentProps } from 'react';
 import type { Badge } from '../../../components/Badge';
 import type { TextTone } from '../../../components/Text';
-import type { Wording } from '../wording';
+import { coverageOf, type Wording } from '../wording';
 
 export type Mark = ComponentProps<typeof Badge>;
 
@@ -29,8 +29,8 @@ function isNegative(amount: Money): boolean {
   return compareMoney(amount, '0') < 0;
 }
 
-function coverageOf(quote: Quote, rfq: Rfq, { t }: Wording): string {
-  return t('quotes.covered', { covered: quote.linesCovered, all: rfq.lines.length });
+function hasRivals(quote: Quote, rfq: Rfq): boolean {
+  return rfq.quotes.some(other => other.contending && other !== quote);
 }
 
 function stateMarkOf({ state, replacedByNumber: number }: Quote, { t }: Wording): Mark | false {
@@ -46,10 +46,10 @@ function stateMarkOf({ state, replacedByNumber: number }: Quote, { t }: Wording)
 export function standingOf(quote: Quote, rfq: Rfq, wording: Wording): Mark[] {
   const { t, format } = wording;
   const { gap } = quote;
-  const hasRivals = rfq.quotes.some(other => other.contending && other !== quote);
   const marks: (Mark | false | null)[] = [
     stateMarkOf(quote, wording),
-    quote.lowest && hasRivals && { label: t('quotes.lowestTotal'), tone: 'good', icon: 'check' },
+    quote.lowest &&
+      hasRivals(quote, rfq) && { label: t('quotes.lowestTotal'), tone: 'good', icon: 'check' },
     gap && {
       label: `+${format.money(gap.amount)}${gap.percent ? ` (${format.decimal(gap.percent)}%)` : ''}`,
     },
@@ -63,7 +63,7 @@ export function standingOf(quote: Quote, rfq: Rfq, wording: Wording): Mark[] {
 
 function leadTimeOf(quote: Quote, rfq: Rfq, { t }: Wording): FigureValue {
   const marks: Mark[] = [];
-  if (quote.fastest && rfq.quotes.some(other => other.contending && other !== quote)) {
+  if (quote.fastest && hasRivals(quote, rfq)) {
     marks.push({ label: t('quotes.fastest'), tone: 'accent' });
   }
   if (quote.late && quote.contending) {

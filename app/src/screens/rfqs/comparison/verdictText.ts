@@ -1,5 +1,5 @@
 import { type Alternative, type Mention, type Rfq, takesQuotes, type TradeOff } from '@b2b/domain';
-import { timeliness, type Wording } from '../wording';
+import { coverageOf, timeliness, type Wording } from '../wording';
 
 type Ranked = Extract<TradeOff, { tiedWith: string[] }>;
 
@@ -38,7 +38,7 @@ function sentencesOn(rfq: Rfq, wording: Wording): (string | null | false)[] {
   const { tradeOff, accepted, closed, order } = rfq;
   const coverage = (quote: Mention): Record<'quote' | 'covered', string> => ({
     quote: quote.number,
-    covered: t('quotes.covered', { covered: quote.linesCovered, all: rfq.lines.length }),
+    covered: coverageOf(quote, rfq, wording),
   });
   const closing =
     closed &&

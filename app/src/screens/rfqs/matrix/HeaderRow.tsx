@@ -79,7 +79,7 @@ export const HeaderRow = memo(function HeaderRowView({
         const total = format.money(quote.total);
         const marks = standingOf(quote, rfq, wording);
         return (
-          <QuoteCell key={quote.id} role="columnheader" className="" {...{ quote, geometry }}>
+          <QuoteCell key={quote.id} role="columnheader" {...{ quote, geometry }}>
             <Pressable
               role="button"
               aria-label={[`${nameOf(quote)}: ${total}`, ...marks.map(mark => mark.label)].join(

@@ -34,16 +34,12 @@ export function Pinned({ children }: { children: ReactNode }): ReactElement {
 
 /** One sideways scroll holds the header, the rows and the footer, so they cannot drift apart. */
 export function Scroller({
-  label,
-  geometry: { itemWidth, quoteWidth },
-  quoteCount,
-  header,
-  footer,
-  children,
+  ref,
   onScrollAcross,
   onScrollDown,
-  ref,
+  ...table
 }: ScrollerProps): ReactElement {
+  const { quoteWidth, fullWidth } = table.geometry;
   const across = useRef<ScrollView>(null);
   const down = useRef<ScrollView>(null);
   const [offset] = useState(() => new Animated.Value(0));
@@ -74,12 +70,8 @@ export function Scroller({
         scrollEventThrottle={1}
         onScroll={followScroll}
       >
-        <View
-          role="table"
-          aria-label={label}
-          style={{ width: itemWidth + quoteCount * quoteWidth }}
-        >
-          {header}
+        <View role="table" aria-label={table.label} style={{ width: fullWidth }}>
+          {table.header}
           <ScrollView
             ref={down}
             testID="matrix-rows"
@@ -88,9 +80,9 @@ export function Scroller({
             scrollEventThrottle={16}
             onScroll={event => onScrollDown(event.nativeEvent.contentOffset.y)}
           >
-            {children}
+            {table.children}
           </ScrollView>
-          {footer}
+          {table.footer}
         </View>
       </Animated.ScrollView>
     </Offset>

@@ -7,17 +7,12 @@ export function Pinned({ children }: { children: ReactNode }): ReactElement {
 
 /** A browser scrolls one box both ways, and keeps its sticky parts in place without any script. */
 export function Scroller({
-  label,
-  geometry: { itemWidth, quoteWidth },
-  quoteCount,
-  rowCount,
-  header,
-  footer,
-  children,
+  ref,
   onScrollAcross,
   onScrollDown,
-  ref,
+  ...table
 }: ScrollerProps): ReactElement {
+  const { itemWidth, quoteWidth, fullWidth } = table.geometry;
   const box = useRef<HTMLDivElement>(null);
   useImperativeHandle(ref, () => ({
     showQuote: index => box.current?.scrollTo({ left: index * quoteWidth, behavior: 'smooth' }),
@@ -36,12 +31,12 @@ export function Scroller({
     >
       <div
         role="table"
-        aria-label={label}
-        aria-rowcount={rowCount}
+        aria-label={table.label}
+        aria-rowcount={table.rowCount}
         className="relative flex min-h-full flex-col"
-        style={{ width: itemWidth + quoteCount * quoteWidth }}
+        style={{ width: fullWidth }}
       >
-        {Array.from({ length: quoteCount }, (_, index) => (
+        {Array.from({ length: table.quoteCount }, (_, index) => (
           <div
             key={index}
             className="pointer-events-none absolute inset-y-0 snap-start"
@@ -52,9 +47,9 @@ export function Scroller({
             }}
           />
         ))}
-        <div className="sticky top-0 z-20">{header}</div>
-        <div className="isolate grow [&_button]:scroll-my-28">{children}</div>
-        <div className="sticky bottom-0 z-20">{footer}</div>
+        <div className="sticky top-0 z-20">{table.header}</div>
+        <div className="isolate grow [&_button]:scroll-my-28">{table.children}</div>
+        <div className="sticky bottom-0 z-20">{table.footer}</div>
       </div>
     </div>
   );

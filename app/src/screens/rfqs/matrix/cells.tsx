@@ -30,7 +30,7 @@ export function QuoteCell({ quote, geometry, className, ...view }: QuoteCellProp
   return (
     <View
       role="cell"
-      className={`border-r border-line ${tint} ${className ?? 'items-end justify-center px-2'}`}
+      className={`border-r border-line ${tint} ${className ?? ''}`}
       style={{ width: geometry.quoteWidth }}
       {...view}
     />

@@ -2,6 +2,8 @@
 export interface Geometry {
   itemWidth: number;
   quoteWidth: number;
+  /** Of the items and all quotes, in view or not. */
+  fullWidth: number;
   /** How many quotes stand side by side. */
   perPage: number;
   /** The device's text size, as far as the matrix follows it. */
@@ -49,7 +51,9 @@ export function geometryFor(width: number, totals: string[], fontScale: number):
   const perPage = Math.max(1, Math.min(totals.length, Math.floor(room / leastQuoteWidth)));
   const mostQuoteWidth = Math.max(leastQuoteWidth, (isRoomy ? 220 : 160) * scale);
   const quoteWidth = Math.floor(Math.min(room / perPage, mostQuoteWidth));
-  return { itemWidth: width - perPage * quoteWidth, quoteWidth, perPage, scale };
+  const itemWidth = width - perPage * quoteWidth;
+  const fullWidth = itemWidth + totals.length * quoteWidth;
+  return { itemWidth, quoteWidth, fullWidth, perPage, scale };
 }
 
 /** The largest size up to `wanted` at which the item column breaks none of a name's words. */

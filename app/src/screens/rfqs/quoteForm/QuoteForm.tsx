@@ -12,7 +12,7 @@ import { Form } from '../../../forms/Form';
 import { LeaveGuard } from '../../../forms/LeaveGuard';
 import { SubmitButton } from '../../../forms/SubmitButton';
 import { useLanguage } from '../../../hooks/useLanguage';
-import { nameOf, useWording } from '../wording';
+import { coverageOf, nameOf, useWording } from '../wording';
 import { PriceRow } from './PriceRow';
 import { PriceTools } from './PriceTools';
 import { Terms } from './Terms';
@@ -21,7 +21,8 @@ import { type QuoteStart, useQuoteForm } from './useQuoteForm';
 
 export function QuoteForm(start: QuoteStart): ReactElement {
   const { rfq, earlier, revises } = start;
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const language = useLanguage();
   const toast = useToast();
   const form = useQuoteForm(start);
@@ -35,7 +36,6 @@ export function QuoteForm(start: QuoteStart): ReactElement {
   const everyLine = useMemo(() => rfq.lines.map((_, index) => index), [rfq.lines]);
   const faulty = everyLine.filter(index => lines[index].problem);
   const unquoted = everyLine.filter(index => !lines[index].offered && !lines[index].problem);
-  const coverage = (covered: number): string => t('quotes.covered', { covered, all: lines.length });
 
   const changeLine = useCallback(
     (index: number, text: LineText) =>
@@ -44,10 +44,10 @@ export function QuoteForm(start: QuoteStart): ReactElement {
   );
 
   function summarise(changed: TypedLine[]): string {
-    const { linesCovered, total } = price(offeredLines(changed));
+    const outcome = price(offeredLines(changed));
     return t('quotes.form.outcome', {
-      covered: coverage(linesCovered),
-      total: format.money(total),
+      covered: coverageOf(outcome, rfq, wording),
+      total: format.money(outcome.total),
     });
   }
 
@@ -105,7 +105,7 @@ export function QuoteForm(start: QuoteStart): ReactElement {
         <View className="shrink">
           <Text variant="label">{t('quotes.totalExclVat')}</Text>
           <Text variant="caption" tone={priced.complete ? 'muted' : 'warning'}>
-            {coverage(priced.linesCovered)}
+            {coverageOf(priced, rfq, wording)}
           </Text>
         </View>
         <View className="grow items-end">

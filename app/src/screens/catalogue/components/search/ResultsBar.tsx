@@ -3,9 +3,8 @@ import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
+import { ChoiceSheet } from '../../../../components/ChoiceSheet';
 import { ResultCount } from '../../../../components/products/ResultCount';
-import { RadioList } from '../../../../components/RadioList';
-import { Sheet } from '../../../../components/Sheet';
 import { sortChosen } from '../../../../features/search';
 import type { SearchResults } from '../../../../hooks/useProductSearch';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
@@ -27,17 +26,14 @@ const SortButton = memo((): ReactElement => {
         onPress={() => setOpen(true)}
         className="max-w-[50%] gap-1"
       />
-      <Sheet visible={open} title={t('search.sortBy')} onClose={() => setOpen(false)}>
-        <RadioList
-          label={t('search.sortBy')}
-          options={productSorts.map(value => ({ value, label: t(`search.sorts.${value}`) }))}
-          value={sort}
-          onChange={chosen => {
-            dispatch(sortChosen(chosen));
-            setOpen(false);
-          }}
-        />
-      </Sheet>
+      <ChoiceSheet
+        visible={open}
+        label={t('search.sortBy')}
+        options={productSorts.map(value => ({ value, label: t(`search.sorts.${value}`) }))}
+        value={sort}
+        onChange={chosen => dispatch(sortChosen(chosen))}
+        onClose={() => setOpen(false)}
+      />
     </>
   );
 });
