@@ -23,7 +23,8 @@ function sendUnder(key: string, [body, ...earlier]: OrderRequest[]): AppThunk<Pr
 
 /**
  * Every try shares one idempotency key until the server has answered, whatever changes in between.
- * `saveToDisk` comes before sending, so that this also holds if the app is ended meanwhile.
+ * `saveToDisk` comes before sending, so that this also holds if the app is ended meanwhile, and
+ * before the outcome is shown, so that a restart offers no Retry for what has been answered.
  */
 export function placeOrder(
   request: OrderRequest,
@@ -45,6 +46,8 @@ export function placeOrder(
     } catch (error) {
       dispatch(isRefusal(error) ? orderRefused() : orderUnanswered());
       throw error;
+    } finally {
+      await saveToDisk();
     }
   };
 }

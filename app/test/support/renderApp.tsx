@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import App from '../../src/App';
 import { signedIn } from '../../src/features/session';
 import { type AppStore, createAppStore } from '../../src/store';
@@ -61,4 +61,19 @@ export async function press(name: string | RegExp, role = 'button') {
 export async function fill(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await pass(0);
+}
+
+/** What a restart would find under a key just now, without the writes that still wait their turn. */
+export async function storedNow(key: string) {
+  const fields = Object.entries<string>(JSON.parse((await AsyncStorage.getItem(key))!));
+  return Object.fromEntries(fields.map(([name, text]) => [name, JSON.parse(text)]));
+}
+
+/** The same, in the instant of the next toast. */
+export function storedAtNextToast(key: string) {
+  return new Promise(resolve =>
+    jest
+      .mocked(AccessibilityInfo.announceForAccessibility)
+      .mockImplementationOnce(() => resolve(storedNow(key))),
+  );
 }

@@ -31,7 +31,7 @@ import { SubmitButton } from '../../forms/SubmitButton';
 import { type Failure, useForm } from '../../forms/useForm';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useOnline } from '../../hooks/useOnline';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { Screen } from '../../navigation/Screen';
 import { fieldProblemsOf } from '../../services/apiError';
@@ -58,6 +58,7 @@ export function NewRfqScreen(): ReactElement {
   const { t } = useTranslation();
   const { problemText } = useErrorText();
   const dispatch = useAppDispatch();
+  const { persistor } = useAppStore();
   const navigation = useNavigation();
   const toast = useToast();
   const today = useToday();
@@ -87,8 +88,11 @@ export function NewRfqScreen(): ReactElement {
     onSubmit: async body => {
       const idempotencyKey = triedKey ?? uuid();
       dispatch(sendingTried(idempotencyKey));
+      // A restart must find the key while the RFQ may exist, and no draft once it is shown.
+      await persistor.flush();
       const { id, number } = await createRfq({ body, idempotencyKey }).unwrap();
       dispatch(draftCleared());
+      await persistor.flush();
       toast(t('rfqs.draft.sent', { number }));
       // With a target it replaces this screen or none, should the member have left meanwhile.
       navigation.dispatch({
