@@ -1,8 +1,9 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
-import type { FileKind, PickedFile } from './pickedFile';
+import { Platform } from 'react-native';
+import { type FileKind, imageTypes, type PickedFile } from './pickedFile';
 
 const accepted: Record<FileKind, string[]> = {
-  image: [types.images],
+  image: Platform.OS === 'ios' ? Object.values(imageTypes) : Object.keys(imageTypes),
   csv: [types.csv, types.plainText].flat(),
 };
 

@@ -1,7 +1,10 @@
 import { limits } from '@b2b/domain';
-import type { FileKind, PickedFile } from './pickedFile';
+import { type FileKind, imageTypes, type PickedFile } from './pickedFile';
 
-const accepted: Record<FileKind, string> = { image: 'image/*', csv: '.csv,.tsv,.txt,text/csv' };
+const accepted: Record<FileKind, string> = {
+  image: Object.keys(imageTypes).join(),
+  csv: '.csv,.tsv,.txt,text/csv',
+};
 
 /** A browser fails to send a file that was saved again after it was chosen, so it sends a copy. */
 async function copyOf(file: File): Promise<File> {

@@ -11,7 +11,7 @@ jest.mock(
 );
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
-  types: { images: 'image/*', csv: 'text/csv', plainText: 'text/plain' },
+  types: { csv: 'text/csv', plainText: 'text/plain' },
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error: object) => 'code' in error,
 }));
