@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsToastShown } from '../context/ToastContext';
+import { useIsWide } from '../hooks/useIsWide';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -17,6 +19,9 @@ interface HeaderBarProps {
 export function HeaderBar({ title, onBack, online, trailing }: HeaderBarProps): ReactElement {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
+  const wide = useIsWide();
+  // On a phone, the title's first letters would show beside the toast.
+  const isCovered = useIsToastShown() && !wide;
   return (
     <View
       className="bg-primary"
@@ -31,7 +36,7 @@ export function HeaderBar({ title, onBack, online, trailing }: HeaderBarProps): 
           tone="inverse"
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
-          className="flex-1 font-semibold text-[17px] uppercase leading-[24px] tracking-[1.5px]"
+          className={`flex-1 font-semibold text-[17px] uppercase leading-[24px] tracking-[1.5px] ${isCovered ? 'opacity-0' : 'opacity-100'}`}
         >
           {title}
         </Text>

@@ -20,6 +20,8 @@ interface NoticeProps {
   icon?: IconName;
   action?: Action;
   trailing?: ReactNode;
+  /** Two lines of it fit the header's height. */
+  compact?: boolean;
   className?: string;
 }
 
@@ -30,6 +32,7 @@ export function Notice({
   icon = icons[tone],
   action,
   trailing,
+  compact,
   className,
 }: NoticeProps): ReactElement {
   return (
@@ -43,7 +46,7 @@ export function Notice({
     >
       <View className={`absolute inset-y-0 left-0 w-[5px] ${tones[tone].edge}`} />
       {icon && <Icon name={icon} size={20} tone={tones[tone].colour} />}
-      <View className="flex-1 py-3">
+      <View className={`flex-1 ${compact ? 'py-1' : 'py-3'}`}>
         {title ? <Text variant="heading">{title}</Text> : null}
         <Text className="text-[14px] leading-[20px]">{children}</Text>
       </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../hooks/useIsWide';
 import { shadows } from '../theme/shadows';
 import type { Tone } from '../theme/tones';
 import type { Action } from './Button';
@@ -15,20 +16,14 @@ export interface ToastMessage {
 }
 
 interface ToastProps extends ToastMessage {
-  overSheet: boolean;
   onDismiss: () => void;
 }
 
-/** Sits under the header or above a sheet, where neither the keyboard nor a pinned button is. */
-export function Toast({
-  message,
-  tone = 'good',
-  action,
-  overSheet,
-  onDismiss,
-}: ToastProps): ReactElement {
+/** Lies over the header, to the right of Back: below it stand totals, verdicts and buttons. */
+export function Toast({ message, tone = 'good', action, onDismiss }: ToastProps): ReactElement {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  const wide = useIsWide();
   const act = (): void => {
     onDismiss();
     action?.onPress();
@@ -36,11 +31,12 @@ export function Toast({
   return (
     <View
       pointerEvents="box-none"
-      className={`absolute inset-x-0 z-50 items-center px-4 ${overSheet ? 'mt-2' : 'mt-16'}`}
-      style={{ top }}
+      className={`absolute z-50 min-h-14 items-end justify-center py-0.5 pr-2 ${wide ? 'pl-[52%]' : 'pl-[52px]'}`}
+      style={{ top, left, right }}
     >
-      <View className="w-full max-w-[480px] rounded-2xl" style={shadows.floating}>
+      <View testID="toast" className="w-full max-w-[480px] rounded-2xl" style={shadows.floating}>
         <Notice
+          compact
           tone={tone}
           action={action && { label: action.label, onPress: act }}
           trailing={<IconButton icon="close" label={t('kit.dismiss')} onPress={onDismiss} />}

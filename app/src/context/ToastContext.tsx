@@ -33,6 +33,10 @@ export function useToast(): ShowToast {
   return useContext(ShowContext);
 }
 
+export function useIsToastShown(): boolean {
+  return Boolean(useContext(OutletContext)?.toast);
+}
+
 /** A modal covers everything drawn outside it, so the topmost one shows the toast itself. */
 export function ToastOutlet(): ReactNode {
   const id = useId();
@@ -66,9 +70,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   const outlets = useMemo(
     () => ({
-      toast: current && (
-        <Toast {...current} overSheet={outletIds.length > 0} onDismiss={() => setCurrent(null)} />
-      ),
+      toast: current && <Toast {...current} onDismiss={() => setCurrent(null)} />,
       topmost: outletIds.at(-1),
       register,
     }),

@@ -110,6 +110,14 @@ test('a quantity that cannot be ordered is never sent, and a removal can be undo
   expect(sentTo(server)).toEqual([0, 6]);
 });
 
+test('a very long name does not make its toast fill the screen', async () => {
+  const { glove } = await openCart();
+  glove.name = 'Nitrile glove, powder-free and textured '.repeat(20).trim();
+  await plus('Anchor bolt');
+  await press(`Remove: ${glove.name}`);
+  expect(screen.getByText('Nitrile glove, powder-free and textured… removed.')).toBeOnTheScreen();
+});
+
 test("the server's notices show until they are dismissed", async () => {
   const { server, glove } = await openCart();
   server.cart.notices.push({ kind: 'rfq_closed', rfqNumber: 'RFQ-7' });

@@ -51,7 +51,9 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
         ListHeaderComponent={
           <View className="gap-4">
             <View className="flex-row flex-wrap items-center justify-between gap-2">
-              <Text variant="display">{format.money(order.total)}</Text>
+              <Text variant="display" testID="order-total">
+                {format.money(order.total)}
+              </Text>
               <StateBadge state={order.state} />
             </View>
             <OrderFacts order={order} />

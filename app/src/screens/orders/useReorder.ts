@@ -6,6 +6,7 @@ import { useIsCartSyncing } from '../../hooks/useCart';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useOpen } from '../../navigation/useOpen';
 import { useReorderMutation } from '../../services/orderApi';
+import { shortened } from '../../utils/shortened';
 
 const NAMES_SHOWN = 3;
 
@@ -21,18 +22,19 @@ export function useReorder(order: Order): { onPress: () => void; busy: boolean }
   const open = useOpen();
   const sendOnce = useIdempotencyKey();
   const [reorder, { isLoading }] = useReorderMutation();
-  // A queued edit that arrived later would overwrite what this adds.
   const isSyncing = useIsCartSyncing();
 
   async function send(): Promise<void> {
     const { skipped, adjusted } = await sendOnce(reorder, { params: { id: order.id } });
     const remarks: string[] = [];
     if (skipped.length > 0) {
-      const names = firstOf(skipped.map(line => line.name));
+      const names = firstOf(skipped.map(line => shortened(line.name)));
       remarks.push(t('orders.unavailable', { count: skipped.length, names }));
     }
     if (adjusted.length > 0) {
-      const names = firstOf(adjusted.map(line => t('orders.adjustedLine', line)));
+      const names = firstOf(
+        adjusted.map(({ name, qty }) => t('orders.adjustedLine', { name: shortened(name), qty })),
+      );
       remarks.push(t('orders.adjusted', { names }));
     }
     if (remarks.length > 0) toast(remarks.join(' '), { tone: 'warning' });

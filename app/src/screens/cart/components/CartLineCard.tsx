@@ -17,6 +17,7 @@ import { useErrorText } from '../../../hooks/useErrorText';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOpen } from '../../../navigation/useOpen';
 import { imageUrl } from '../../../services/imageUrl';
+import { shortened } from '../../../utils/shortened';
 import { type EditableLine, isEditable, type TypedQuantities } from '../useTypedQuantities';
 
 interface LineProps<Line> {
@@ -38,7 +39,7 @@ function QuantityControl({ line, qty, onType }: LineProps<EditableLine>): ReactE
     onType(line, line.qty);
     setCartQty(line, 0);
     const action = line.archived ? undefined : { label: t('cart.undo'), onPress: restore };
-    toast(t('cart.removed', { name }), { action });
+    toast(t('cart.removed', { name: shortened(name) }), { action });
   }
 
   return (
