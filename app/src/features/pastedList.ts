@@ -10,6 +10,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 /** Numbered as it was pasted, whatever is removed above it. */
 export interface ListLine extends LookupLine {
   number: number;
+  /** The quantity that was read from its text, if any. */
+  pastedQty: number | null;
 }
 
 export function qtyProblemOf({ qty, product }: ListLine): Problem | null {
@@ -40,7 +42,11 @@ export const pastedListSlice = createSlice({
       state.text = payload;
     },
     listResolved(state, { payload }: PayloadAction<LookupLine[]>) {
-      state.lines = payload.map((line, index) => ({ ...line, number: index + 1 }));
+      state.lines = payload.map((line, index) => ({
+        ...line,
+        number: index + 1,
+        pastedQty: line.qtyGiven ? line.qty : null,
+      }));
     },
     lineProductChosen(state, { payload }: PayloadAction<{ number: number; product: FoundItem }>) {
       const line = state.lines.find(({ number }) => number === payload.number);

@@ -33,7 +33,7 @@ export function useCart(): Cart | undefined {
   return useAppSelector(selectCart);
 }
 
-/** Whether edits are on their way to the server just now. */
+/** Whether edits are on their way to the server. They would overwrite what is added meanwhile. */
 export function useIsCartSyncing(): boolean {
   return useAppSelector(state => state.connection.online && state.cart.edits.length > 0);
 }

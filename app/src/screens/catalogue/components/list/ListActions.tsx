@@ -1,4 +1,4 @@
-import { limits, lineTotalOf, sumMoney } from '@b2b/domain';
+import { lineTotalOf, sumMoney } from '@b2b/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import {
   qtyProblemOf,
 } from '../../../../features/pastedList';
 import type { AskedLine } from '../../../../features/rfqDraft';
+import { useIsCartSyncing } from '../../../../hooks/useCart';
 import { useErrorText } from '../../../../hooks/useErrorText';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useIdempotencyKey } from '../../../../hooks/useIdempotencyKey';
@@ -22,11 +23,12 @@ import { useAppDispatch } from '../../../../hooks/useStore';
 import { useOpen } from '../../../../navigation/useOpen';
 import { fieldProblemsOf } from '../../../../services/apiError';
 import { useAddCartLinesMutation } from '../../../../services/cartApi';
+import { freeTextOf } from '../../lineText';
 
 function toAsked(line: ListLine): AskedLine {
-  const { product, text } = line;
+  const { product } = line;
   const qty = orderableQtyOf(line);
-  return product ? { product, qty } : { freeText: text.slice(0, limits.nameLength), qty };
+  return product ? { product, qty } : { freeText: freeTextOf(line), qty };
 }
 
 /** Sends the lines that can go, and takes only those off the list. */
@@ -41,6 +43,7 @@ export function ListActions({ lines }: { lines: ListLine[] }): ReactElement {
   const requestQuote = useRequestQuote();
   const sendOnce = useIdempotencyKey();
   const [addCartLines, { isLoading }] = useAddCartLinesMutation();
+  const isSyncing = useIsCartSyncing();
 
   const ready = lines.filter(isReady);
   const quotable = lines.filter(line => qtyProblemOf(line) === null);
@@ -83,7 +86,7 @@ export function ListActions({ lines }: { lines: ListLine[] }): ReactElement {
       <View className="flex-row flex-wrap gap-2">
         <Button
           label={t('pastedList.addToCart', { count: ready.length })}
-          busy={isLoading}
+          busy={isLoading || isSyncing}
           disabled={ready.length === 0 || !online}
           onPress={addToCart}
           className="grow px-3"

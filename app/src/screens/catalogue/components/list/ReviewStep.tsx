@@ -1,4 +1,3 @@
-import { limits, parsePastedList } from '@b2b/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../components/Chip';
@@ -16,12 +15,9 @@ import {
   type ListLine,
 } from '../../../../features/pastedList';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { skuOf } from '../../lineText';
 import { LineCard } from './LineCard';
 import { ListActions } from './ListActions';
-
-function skuOf({ text }: ListLine): string {
-  return (parsePastedList(text)[0]?.readings[0].sku ?? text).slice(0, limits.queryLength);
-}
 
 export function ReviewStep(): ReactElement {
   const { t } = useTranslation();
