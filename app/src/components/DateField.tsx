@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useEffect, useRef, useState } from 'rea
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 import { useColours, useScheme } from '../context/ThemeContext';
+import { useFormat } from '../hooks/useFormat';
 import type { DateFieldProps } from './DateFieldProps';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
@@ -20,11 +21,12 @@ export function DateField({
   clearable,
   ...field
 }: DateFieldProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const format = useFormat();
   const scheme = useScheme();
   const { accent } = useColours();
   const [open, setOpen] = useState(false);
-  const shownDay = value || min || toDay(new Date());
+  const shownDay = value || min || format.today();
 
   // Android's dialog goes back to its first day whenever it is given other handlers.
   const report = useRef(onChange);
@@ -54,15 +56,7 @@ export function DateField({
           label={field.label}
           error={field.error}
           icon="calendar-outline"
-          value={
-            value
-              ? toDate(value).toLocaleDateString(i18n.language, {
-                  day: 'numeric',
-                  month: 'short',
-                  year: 'numeric',
-                })
-              : undefined
-          }
+          value={value ? format.day(value) : undefined}
           onPress={toggle}
         />
         {clearable && value !== '' && (
@@ -75,7 +69,7 @@ export function DateField({
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
           value={toDate(shownDay)}
           minimumDate={min ? toDate(min) : undefined}
-          locale={i18n.language}
+          locale={format.dateLocale}
           themeVariant={scheme}
           accentColor={accent}
           onDismiss={dismiss}

@@ -20,6 +20,8 @@ export interface Format {
   /** The supplier's calendar day at an instant. */
   dayOf: (instant: string) => Day;
   today: () => Day;
+  /** For a calendar that the platform draws. */
+  dateLocale: string;
   readPercent: (typed: string) => string | null;
 }
 
@@ -54,6 +56,7 @@ function createFormat(language: Locale, currency: string, timeZone: string): For
     instant: instant => instants.format(new Date(instant)),
     dayOf: instant => dayIn(timeZone, new Date(instant)),
     today,
+    dateLocale: dateLocales[language],
     readPercent: typed => readPercent(typed, language),
   };
 }

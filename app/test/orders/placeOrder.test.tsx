@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { refuse } from '../support/fake/handlers';
-import { fill, pass, press, renderApp } from '../support/renderApp';
+import { fill, pass, press, renderApp, storedAtNextToast } from '../support/renderApp';
 import { openCart, plus, quantityOf } from './openCart';
 
 test('a failed submit keeps the cart and its details, and Retry orders them', async () => {
@@ -54,6 +54,14 @@ test('Retry makes no second order of a cart that was filled again, and keeps tha
   expect(store.getState().cart.details.poRef).toBe('PO-2');
 });
 
+test('a restart in the instant that an order is shown finds nothing to retry', async () => {
+  await openCart();
+  await fill('PO reference', 'PO-1');
+  const stored = storedAtNextToast('persist:cart');
+  await press('Place order');
+  expect(await stored).toMatchObject({ unanswered: null, details: { poRef: '' } });
+});
+
 test('confirming orders only what the sheet showed', async () => {
   const { server } = await openCart();
   server.catalogue.contractPrices['AB-100'] = '9.00';
@@ -76,7 +84,9 @@ test('an admin whose decision comes second is told the present state', async () 
   await pass(1000);
   order.state = 'cancelled';
   await press('Approve');
-  expect(await screen.findByText('This order is already cancelled.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This order is cancelled, so that step is not possible.'),
+  ).toBeOnTheScreen();
   await pass(100);
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { linesAsked, termsSet } from '../../src/features/rfqDraft';
 import { refuse } from '../support/fake/handlers';
 import { startFakeServer } from '../support/fake/server';
-import { fill, pass, press, renderApp } from '../support/renderApp';
+import { fill, pass, press, renderApp, storedAtNextToast, storedNow } from '../support/renderApp';
 import { confirm, layOutMatrix, openComparison, startWithRfq } from './support';
 
 const button = (name: string) => screen.getByRole('button', { name });
@@ -19,7 +19,7 @@ describe('New RFQ', () => {
       store.dispatch(termsSet({ neededBy: server.rfqs.inDays(5), note: '' }));
     });
     await press(/Continue draft \(1\)/);
-    return { server, product };
+    return { server, store, product };
   }
 
   test('a draft outlives a lost reply and a restart, and makes one RFQ', async () => {
@@ -49,6 +49,36 @@ describe('New RFQ', () => {
     ]);
     await press('Back');
     expect(button('New RFQ')).toBeEnabled();
+  });
+
+  test('its key is on disk before it is sent, and the draft is gone once that is shown', async () => {
+    const { server } = await openDraft();
+    const { createRfq } = server.handlers;
+    let whileSending;
+    server.handlers.createRfq = async request => {
+      whileSending = await storedNow('persist:rfqDraft');
+      return createRfq!(request);
+    };
+    const afterwards = storedAtNextToast('persist:rfqDraft');
+    await press(/Send RFQ/);
+    const [{ idempotencyKey }] = server.requestsTo('createRfq');
+    expect(whileSending).toMatchObject({ idempotencyKey });
+    expect(await afterwards).toMatchObject({ lines: [], idempotencyKey: null });
+  });
+
+  test('its date is the local day that was picked, written like every other', async () => {
+    const { store } = await openDraft();
+    await press(/^Needed by: /);
+    for (const [day, hour] of [
+      [27, 0],
+      [28, 23],
+    ]) {
+      const picker = screen.UNSAFE_getByProps({ display: 'inline' });
+      fireEvent(picker, 'valueChange', {}, new Date(2099, 2, day, hour, 30));
+      await pass(0);
+      expect(store.getState().rfqDraft.neededBy).toBe(`2099-03-${day}`);
+      expect(button(`Needed by: ${day} Mar 2099`)).toBeOnTheScreen();
+    }
   });
 
   test('a line says what is wrong with it', async () => {
@@ -130,6 +160,10 @@ describe('the quote form', () => {
     });
 
     await press('Change Q2');
+    await press('Withdraw');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1)!);
+    await pass(500);
+    // Thinking better of it leaves the quote open.
     await press('Withdraw');
     await fill('Reason (optional)', 'Sold out');
     await confirm('Withdraw');

@@ -20,7 +20,7 @@ export const errors: typeof english = {
   last_manager: 'Eine Firma muss mindestens einen aktiven Administrator behalten.',
   cart_changed:
     'Preise oder Bestände haben sich geändert. Prüfen und bestätigen Sie die Änderungen.',
-  order_state_conflict: 'Dieser Auftrag hat bereits den Status „{{state}}“.',
+  order_state_conflict: 'Im Status „{{state}}“ ist dieser Schritt nicht möglich.',
   rfq_accepted: 'Für diese Anfrage wurde bereits ein Angebot angenommen.',
   rfq_closed: 'Diese Anfrage wurde geschlossen.',
   rfq_expired: 'Diese Anfrage ist abgelaufen.',

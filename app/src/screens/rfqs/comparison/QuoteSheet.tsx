@@ -46,6 +46,7 @@ export function QuoteSheet({ rfq, quote, onClose }: QuoteSheetProps): ReactEleme
   const online = useOnline();
   const [withdrawQuote] = useWithdrawQuoteMutation();
   const [withdrawing, setWithdrawing] = useState(false);
+  const stopWithdrawing = (): void => setWithdrawing(false);
   const isOffered = quote.state === 'offered';
   const hasRoom = rfq.quotes.length < limits.quotesPerRfq;
 
@@ -109,7 +110,8 @@ export function QuoteSheet({ rfq, quote, onClose }: QuoteSheetProps): ReactEleme
           confirmLabel={t('quotes.withdraw')}
           doneMessage={t('quotes.withdrawn', { number: quote.number })}
           send={body => withdrawQuote({ params: { id: quote.id }, body }).unwrap()}
-          onClose={closeInTurn(() => setWithdrawing(false), onClose)}
+          onDone={closeInTurn(stopWithdrawing, onClose)}
+          onClose={stopWithdrawing}
         />
       )}
     </Sheet>

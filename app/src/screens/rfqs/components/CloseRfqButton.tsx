@@ -28,11 +28,8 @@ export function CloseRfqButton({
           consequence={t('rfqs.closeHint')}
           confirmLabel={label}
           doneMessage={t('rfqs.closed', { number: rfq.number })}
-          send={body =>
-            closeRfq({ params: { id: rfq.id }, body })
-              .unwrap()
-              .then(closeInTurn(stopAsking, onClosed))
-          }
+          send={body => closeRfq({ params: { id: rfq.id }, body }).unwrap()}
+          onDone={closeInTurn(stopAsking, onClosed)}
           onClose={stopAsking}
         />
       )}

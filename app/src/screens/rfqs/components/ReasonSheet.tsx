@@ -14,6 +14,7 @@ interface ReasonSheetProps {
   confirmLabel: string;
   doneMessage: string;
   send: (body: z.output<typeof reasonBody>) => Promise<unknown>;
+  onDone: () => void;
   onClose: () => void;
 }
 
@@ -24,6 +25,7 @@ export function ReasonSheet({
   confirmLabel,
   doneMessage,
   send,
+  onDone,
   onClose,
 }: ReasonSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +36,7 @@ export function ReasonSheet({
     onSubmit: async body => {
       await send(body);
       toast(doneMessage);
-      onClose();
+      onDone();
     },
   });
   return (
