@@ -1,7 +1,8 @@
 import { PASSWORD } from '../server/test/support/people';
+import { expectAccessible } from './support/accessibility';
 import { fillIn, radio } from './support/admin';
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, seen, tab } from './support/screen';
+import { button, seen, tab } from './support/screen';
 
 test('a buyer changes their profile, password, language and theme', async ({
   page,

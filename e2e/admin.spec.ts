@@ -1,8 +1,9 @@
 import sharp from 'sharp';
 import { inDays } from '../server/test/support/people';
+import { expectAccessible } from './support/accessibility';
 import { choose, fillIn, upload } from './support/admin';
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, field, seen } from './support/screen';
+import { button, field, seen } from './support/screen';
 
 test('staff create a product in a new category, give it images and archive it', async ({
   page,

@@ -1,7 +1,8 @@
 import { inDays } from '../server/test/support/people';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { expectTotal, latestStep, loseReplyOf, plus, quantity } from './support/ordering';
-import { button, expectAccessible, field, seen, tab } from './support/screen';
+import { button, expectToastAbove, field, seen, tab } from './support/screen';
 
 test('check 4: Cart total', async ({ page, staff, customer: { buyer }, openAs }) => {
   const bolt = await staff.addProduct({ name: 'Anchor bolt', vatRate: '0.25' });
@@ -17,6 +18,8 @@ test('check 4: Cart total', async ({ page, staff, customer: { buyer }, openAs })
   await field(page, 'PO reference').fill('PO-4711');
   await field(page, 'Note').fill('Ring at gate 2');
   await button(page, 'Place order').click();
+  const orderTotal = page.getByTestId('order-total');
+  await expectToastAbove(page, 'placed', orderTotal);
   await expect(latestStep(page)).toContainText('Submitted');
   await expect(seen(page, 'Ring at gate 2')).toBeVisible();
   const { items } = await buyer.call('listOrders');

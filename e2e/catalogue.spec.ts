@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { Person } from '../server/test/support/people';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { expectStored, plus, quantity } from './support/ordering';
-import { button, expectAccessible, field, seen } from './support/screen';
+import { button, field, seen } from './support/screen';
 
 const box = (page: Page) => field(page, 'Search products');
 const cards = (page: Page) => page.getByTestId('product').filter({ visible: true });
@@ -71,129 +72,112 @@ test('check 3: Pack size', async ({ page, openAs, staff, customer }) => {
   await expect.poll(() => customer.buyer.call('getCart')).toMatchObject({ lines: [{ qty: 12 }] });
 });
 
-test('a slip is corrected, and the results narrow and sort', async ({
-  page,
-  openAs,
-  staff,
-  customer,
-}) => {
-  await importRange(staff);
-  await openAs(customer.buyer, 'catalogue');
-  await box(page).pressSequentially('blot');
-  await expect(seen(page, 'Corrected from “blot”')).toBeVisible();
-  await expect(seen(page, '3 results for bolt')).toBeVisible();
-  await button(page, 'Add to cart: Hex bolt M8 x 40').click();
-  await expect(page.getByTestId('cart-pill')).toContainText('€24.00');
-  await expectAccessible(page, 'search');
+test.describe('with a range of products', () => {
+  test.beforeEach(async ({ openAs, staff, customer }) => {
+    await importRange(staff);
+    await openAs(customer.buyer, 'catalogue');
+  });
 
-  await button(page, 'Sort by: Best match').click();
-  await page.getByRole('radio', { name: 'Highest price' }).click();
-  await expect(cards(page)).toHaveText([/BC-600/, /HB-08400/, /HB-0840 /]);
+  test('a slip is corrected, and the results narrow and sort', async ({ page }) => {
+    await box(page).pressSequentially('blot');
+    await expect(seen(page, 'Corrected from “blot”')).toBeVisible();
+    await expect(seen(page, '3 results for bolt')).toBeVisible();
+    await button(page, 'Add to cart: Hex bolt M8 x 40').click();
+    await expect(page.getByTestId('cart-pill')).toContainText('€24.00');
+    await expectAccessible(page, 'search');
 
-  await button(page, 'Category').click();
-  await button(page, 'Fasteners 2').click();
-  await expect(button(page, 'Bolts 2')).toBeVisible();
-  await field(page, 'Find a brand').fill('stahl');
-  await expect(page.getByRole('checkbox')).toHaveText([/Stahlmann1/]);
-  await page.getByRole('checkbox').click();
-  await expectAccessible(page, 'filters');
-  await button(page, 'Show 1 product').click();
-  await expect(cards(page)).toHaveText([/HB-08400/]);
+    await button(page, 'Sort by: Best match').click();
+    await page.getByRole('radio', { name: 'Highest price' }).click();
+    await expect(cards(page)).toHaveText([/BC-600/, /HB-08400/, /HB-0840 /]);
 
-  await button(page, 'In stock').click();
-  await expect(seen(page, 'No products match.')).toBeVisible();
-  await button(page, 'Clear filters').click();
-  await expect(cards(page)).toHaveCount(3);
+    await button(page, 'Category').click();
+    await button(page, 'Fasteners 2').click();
+    await expect(button(page, 'Bolts 2')).toBeVisible();
+    await field(page, 'Find a brand').fill('stahl');
+    await expect(page.getByRole('checkbox')).toHaveText([/Stahlmann1/]);
+    await page.getByRole('checkbox').click();
+    await expectAccessible(page, 'filters');
+    await button(page, 'Show 1 product').click();
+    await expect(cards(page)).toHaveText([/HB-08400/]);
 
-  await box(page).fill('cordless drill for concrete');
-  await expect(seen(page, 'Similar products')).toBeVisible();
-  await expect(cards(page)).toHaveText([/CD-18/]);
-});
+    await button(page, 'In stock').click();
+    await expect(seen(page, 'No products match.')).toBeVisible();
+    await button(page, 'Clear filters').click();
+    await expect(cards(page)).toHaveCount(3);
 
-test('keys and a scanner open products, and the list keeps its place', async ({
-  page,
-  openAs,
-  staff,
-  customer,
-  wide,
-}) => {
-  await importRange(staff);
-  await openAs(customer.buyer, 'catalogue');
-  await expect(cards(page).first()).toBeVisible();
-  await page.keyboard.type('hb-0840\n');
-  await expect(page).toHaveTitle(/HB-0840\b/);
-  await backToList(page, wide);
-  await page.keyboard.type('cd-18\n');
-  await expect(page).toHaveTitle(/CD-18/);
-  await backToList(page, wide);
+    await box(page).fill('cordless drill for concrete');
+    await expect(seen(page, 'Similar products')).toBeVisible();
+    await expect(cards(page)).toHaveText([/CD-18/]);
+  });
 
-  await box(page).press('Escape');
-  await expect(button(page, 'Search again for hb-0840')).toBeVisible();
-  await box(page).fill('washer');
-  await expect(seen(page, '60 results for washer')).toBeVisible();
-  // This row is on the second page.
-  await expect(async () => {
-    await box(page).press('ArrowDown');
-    expect(await page.locator('[aria-current=true]').allTextContents()).toContainEqual(
-      expect.stringContaining('WA-130'),
-    );
-  }).toPass({ intervals: [0] });
-  await box(page).press('Enter');
-  await expect(page).toHaveTitle(/WA-130/);
-  await backToList(page, wide);
-  await expect(box(page)).toHaveValue('washer');
-  await expect(card(page, 'WA-130')).toBeInViewport();
-});
+  test('keys and a scanner open products, and the list keeps its place', async ({ page, wide }) => {
+    await expect(cards(page).first()).toBeVisible();
+    await page.keyboard.type('hb-0840\n');
+    await expect(page).toHaveTitle(/HB-0840\b/);
+    await backToList(page, wide);
+    await page.keyboard.type('cd-18\n');
+    await expect(page).toHaveTitle(/CD-18/);
+    await backToList(page, wide);
 
-test('offline, the last page, its products and its cart steps still work', async ({
-  page,
-  server,
-  openAs,
-  staff,
-  customer,
-}) => {
-  await importRange(staff);
-  await openAs(customer.buyer, 'catalogue');
-  await box(page).fill('hex');
-  await expectStored(page, 'hex');
-  await server.stop();
-  await box(page).fill('drill');
-  await expect(seen(page, /^This search needs a connection/)).toBeVisible();
+    await box(page).press('Escape');
+    await expect(button(page, 'Search again for hb-0840')).toBeVisible();
+    await box(page).fill('washer');
+    await expect(seen(page, '60 results for washer')).toBeVisible();
+    // This row is on the second page.
+    await expect(async () => {
+      await box(page).press('ArrowDown');
+      expect(await page.locator('[aria-current=true]').allTextContents()).toContainEqual(
+        expect.stringContaining('WA-130'),
+      );
+    }).toPass({ intervals: [0] });
+    await box(page).press('Enter');
+    await expect(page).toHaveTitle(/WA-130/);
+    await backToList(page, wide);
+    await expect(box(page)).toHaveValue('washer');
+    await expect(card(page, 'WA-130')).toBeInViewport();
+  });
 
-  await button(page, 'Add to cart: Hex bolt M8 x 40').click();
-  await plus(page, 'Hex bolt M8 x 40').click();
-  await expect(quantity(page, 'Hex bolt M8 x 40')).toHaveValue('200');
-  await card(page, 'HB-0840 ').getByText('€0.24').click();
-  await expect(seen(page, 'Sold in packs of 100')).toBeVisible();
-  await expect(seen(page, /^The description and specifications load/)).toBeVisible();
+  test('offline, the last page, its products and its cart steps still work', async ({
+    page,
+    server,
+    customer,
+  }) => {
+    await box(page).fill('hex');
+    await expectStored(page, 'hex');
+    await server.stop();
+    await box(page).fill('drill');
+    await expect(seen(page, /^This search needs a connection/)).toBeVisible();
 
-  await server.start();
-  await expect.poll(() => customer.buyer.call('getCart')).toMatchObject({ lines: [{ qty: 200 }] });
-});
+    await button(page, 'Add to cart: Hex bolt M8 x 40').click();
+    await plus(page, 'Hex bolt M8 x 40').click();
+    await expect(quantity(page, 'Hex bolt M8 x 40')).toHaveValue('200');
+    await card(page, 'HB-0840 ').getByText('€0.24').click();
+    await expect(seen(page, 'Sold in packs of 100')).toBeVisible();
+    await expect(seen(page, /^The description and specifications load/)).toBeVisible();
 
-test('a pasted list goes to the cart, and what is left to an RFQ', async ({
-  page,
-  openAs,
-  staff,
-  customer,
-}) => {
-  await importRange(staff);
-  await openAs(customer.buyer, 'catalogue');
-  await button(page, 'Find a whole list').click();
-  await field(page, 'SKUs and quantities').fill('HB-0840\t150\nCD-1; 2\nzirconia ferrule; 5');
-  await button(page, 'Find products').click();
-  await expect(seen(page, 'Must be a multiple of 100')).toBeVisible();
-  await expect(button(page, 'Add to cart (0)')).toBeDisabled();
-  await expectAccessible(page, 'list');
+    await server.start();
+    await expect
+      .poll(() => customer.buyer.call('getCart'))
+      .toMatchObject({ lines: [{ qty: 200 }] });
+  });
 
-  await button(page, 'Use 200').click();
-  await page.getByTestId('list-line').getByRole('button', { name: 'Cordless drill' }).click();
-  await button(page, 'Add to cart (2)').click();
-  await expect(page.getByTestId('list-line')).toHaveText([/zirconia ferrule/]);
-  const { lines } = await customer.buyer.call('getCart');
-  expect(lines.map(({ sku, qty }) => `${sku} ${qty}`).sort()).toEqual(['CD-18 2', 'HB-0840 200']);
+  test('a pasted list goes to the cart, and what is left to an RFQ', async ({ page, customer }) => {
+    await button(page, 'Find a whole list').click();
+    await field(page, 'SKUs and quantities').fill('HB-0840\t150\nCD-1; 2\nzirconia ferrule; 5');
+    await button(page, 'Find products').click();
+    await expect(seen(page, 'Must be a multiple of 100')).toBeVisible();
+    await expect(button(page, 'Add to cart (0)')).toBeDisabled();
+    await expectAccessible(page, 'list');
 
-  await button(page, 'Request quote (1)').click();
-  await expect(page).toHaveURL('/app/rfqs/new');
-  await expect(seen(page, /zirconia ferrule/)).toBeVisible();
+    await button(page, 'Use 200').click();
+    await page.getByTestId('list-line').getByRole('button', { name: 'Cordless drill' }).click();
+    await button(page, 'Add to cart (2)').click();
+    await expect(page.getByTestId('list-line')).toHaveText([/zirconia ferrule/]);
+    const { lines } = await customer.buyer.call('getCart');
+    expect(lines.map(({ sku, qty }) => `${sku} ${qty}`).sort()).toEqual(['CD-18 2', 'HB-0840 200']);
+
+    await button(page, 'Request quote (1)').click();
+    await expect(page).toHaveURL('/app/rfqs/new');
+    await expect(quantity(page, 'zirconia ferrule')).toHaveValue('5');
+  });
 });

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { inDays, PASSWORD, SETUP_TOKEN } from '../server/test/support/people';
+import { expectAccessible } from './support/accessibility';
 import { fillIn, radio, shownLink, upload } from './support/admin';
 import { expect, test } from './support/fixtures';
 import { expectTotal, latestStep } from './support/ordering';
-import { button, expectAccessible, field, seen, tab } from './support/screen';
+import { button, field, seen, tab } from './support/screen';
 
 const PRODUCTS = `sku,name,price,stock,category
 AB-100,Anchor bolt,10.00,500,Fixings > Bolts
@@ -26,13 +27,9 @@ async function join(page: Page, link: string, name: string) {
 
 test('from an empty installation to two orders, through the screens alone', async ({
   page: staff,
-  browser,
-  viewport,
-  baseURL,
+  otherDevice: customer,
 }) => {
   test.slow();
-  const device = await browser.newContext({ viewport, baseURL, locale: 'en-GB' });
-  const customer = await device.newPage();
 
   await test.step('staff set up, and import the catalogue', async () => {
     await staff.goto(`/app/setup/${SETUP_TOKEN}`);
@@ -127,5 +124,4 @@ test('from an empty installation to two orders, through the screens alone', asyn
     await expect(button(staff, /€102\.00/)).toBeVisible();
     await expect(button(staff, /€840\.00/)).toBeVisible();
   });
-  await device.close();
 });

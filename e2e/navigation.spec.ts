@@ -1,5 +1,6 @@
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, seen, tab } from './support/screen';
+import { button, seen, tab } from './support/screen';
 
 const PHONE = { width: 390, height: 844 };
 const TABLET = { width: 1180, height: 820 };

@@ -1,7 +1,8 @@
 import { inDays, PASSWORD } from '../server/test/support/people';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { expectStored, expectTotal, latestStep, plus, quantity } from './support/ordering';
-import { button, expectAccessible, field, seen, tab } from './support/screen';
+import { button, field, seen, tab } from './support/screen';
 
 const BANNER = 'Offline. You are seeing saved data.';
 /** Everything but the app's own files, which a phone has installed. */

@@ -1,6 +1,7 @@
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { latestStep, quantity } from './support/ordering';
-import { button, expectAccessible, field, seen, tab } from './support/screen';
+import { button, expectToastAbove, field, seen, tab } from './support/screen';
 
 test('check 5: Approval needed', async ({ page, staff, customer: { admin }, openAs }) => {
   const buyer = await admin.invite('buyer', { orderLimit: '100.00' });
@@ -80,6 +81,11 @@ test('check 8: Reorder', async ({ page, staff, customer: { buyer }, openAs }) =>
   await openAs(buyer, `orders/${params.id}`);
   await button(page, 'Reorder').click();
   await expect(seen(page, /^1 item unavailable: Neon lamp\. .*Anchor bolt to 6\.$/)).toBeVisible();
+  await expectToastAbove(
+    page,
+    '1 item unavailable',
+    page.getByRole('row', { name: /^Subtotal €66/ }),
+  );
   await expect(tab(page, 'Cart (1)')).toBeVisible();
   await expect(quantity(page, 'Anchor bolt')).toHaveValue('6');
   await expect(seen(page, /^€11\.00/)).toBeVisible();

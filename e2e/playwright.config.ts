@@ -1,9 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './support/chromium';
 
 export default defineConfig({
   outputDir: process.env.E2E_OUTPUT_DIR ?? '../test-results',
-  workers: 2,
+  // A test keeps more than one core busy, with its browser and its server.
+  workers: availableParallelism() >= 4 ? 3 : 2,
   // A test that passes only on its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   fullyParallel: true,

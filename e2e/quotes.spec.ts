@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { inDays } from '../server/test/support/people';
 import { about, ask, offer } from '../server/test/support/rfqs';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, field, seen, tab } from './support/screen';
+import { button, expectToastAbove, field, seen, tab } from './support/screen';
 
 const header = (page: Page, quote: string) =>
   page.getByRole('columnheader', { name: new RegExp(`^${quote}\\b`) });
@@ -72,7 +73,9 @@ test('a request is sent, and its quote appears without a refresh', async ({
   const [rfq] = (await staff.call('listRfqs')).items;
   await offer(staff, rfq, ['9.50']);
   await expect(header(page, 'Q1')).toContainText('€57.00');
-  await expect(tab(page, 'RFQs (1)')).toBeVisible();
+  await tab(page, 'RFQs (1)').click();
+  await expect(button(page, new RegExp(rfq.number))).toContainText('1 quote');
+  await expectAccessible(page, 'rfqs');
 });
 
 test('an upright tablet folds the list away for four quotes', async ({
@@ -107,6 +110,8 @@ test('staff quote from a pasted column', async ({ page, openAs, staff, customer:
   await expectAccessible(page, 'quote-form');
   await button(page, 'Send quote').click();
 
+  const verdict = page.getByRole('status').filter({ hasText: /^No quote covers every line/ });
+  await expectToastAbove(page, 'Q1 sent', verdict);
   await expect(header(page, 'Q1')).toHaveAccessibleName('Q1: €4,885.00, 2 of 3 lines');
   expect((await buyer.call('getRfq', about(rfq))).quotes).toMatchObject([{ leadDays: 3 }]);
 });

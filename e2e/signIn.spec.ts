@@ -1,6 +1,7 @@
 import { PASSWORD, SETUP_TOKEN } from '../server/test/support/people';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, field, seen, signIn, tab } from './support/screen';
+import { button, field, seen, signIn, tab } from './support/screen';
 
 test('an empty installation is set up through its link, once', async ({ page }) => {
   await page.goto('/');

@@ -1,11 +1,10 @@
+import { expectAccessible } from './support/accessibility';
 import { fillIn, radio, shownLink } from './support/admin';
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, seen, signIn, tab } from './support/screen';
+import { button, seen, signIn, tab } from './support/screen';
 
-test('check 12: Deactivation', async ({ page, openAs, customer, browser, viewport, baseURL }) => {
+test('check 12: Deactivation', async ({ page, openAs, customer, otherDevice: buyersPage }) => {
   const buyer = await customer.admin.invite('buyer', { name: 'Bea Buyer' });
-  const device = await browser.newContext({ viewport, baseURL, locale: 'en-GB' });
-  const buyersPage = await device.newPage();
   // Without the live channel, the app hears of it only through the buyer's own next action.
   await buyersPage.routeWebSocket(/socket/, () => undefined);
   await buyersPage.goto('/app/account');
@@ -28,7 +27,6 @@ test('check 12: Deactivation', async ({ page, openAs, customer, browser, viewpor
   await expect(seen(page, 'Bea Buyer can sign in again')).toBeVisible();
   await signIn(buyersPage, buyer.member.email);
   await expect(tab(buyersPage, 'Cart')).toBeVisible();
-  await device.close();
 });
 
 test('someone who joins is listed on the way back to the tab', async ({

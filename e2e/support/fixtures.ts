@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 import { type Person, setUpSupplier } from '../../server/test/support/people';
 import { TestServer } from './server';
 import { storeSession } from './session';
@@ -12,8 +12,17 @@ interface Fixtures {
   customer: Awaited<ReturnType<Person['addCustomer']>>;
   /** Opens an address under /app/, such as "orders", signed in as someone. */
   openAs: (person: Person, address?: string) => Promise<void>;
+  /** A page with storage of its own, for a second person. */
+  otherDevice: Page;
   /** Whether list and detail stand side by side in this project. */
   wide: boolean;
+}
+
+async function withoutPageErrors(context: BrowserContext, run: () => Promise<void>) {
+  const errors: Error[] = [];
+  context.on('weberror', event => errors.push(event.error()));
+  await run();
+  expect(errors, 'uncaught errors in the page').toEqual([]);
 }
 
 export const test = base.extend<Fixtures>({
@@ -28,11 +37,11 @@ export const test = base.extend<Fixtures>({
     }
   },
   baseURL: ({ server }, use) => use(server.url),
-  context: async ({ context }, use) => {
-    const errors: Error[] = [];
-    context.on('weberror', event => errors.push(event.error()));
-    await use(context);
-    expect(errors, 'uncaught errors in the page').toEqual([]);
+  context: ({ context }, use) => withoutPageErrors(context, () => use(context)),
+  otherDevice: async ({ browser, baseURL }, use) => {
+    const context = await browser.newContext({ baseURL });
+    await withoutPageErrors(context, async () => use(await context.newPage()));
+    await context.close();
   },
   staff: async ({ server }, use) => use(await setUpSupplier(() => server.url)),
   customer: async ({ staff }, use) => use(await staff.addCustomer('Weser Works')),
