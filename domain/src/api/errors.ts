@@ -15,7 +15,7 @@ export const errorCodes = {
   category_in_use: [409, 'This category still holds products or other categories.'],
   last_manager: [409, 'A company must keep at least one active administrator.'],
   cart_changed: [409, 'Prices or stock have changed. Check the differences and confirm.'],
-  order_state_conflict: [409, 'This order is already {{state}}.'],
+  order_state_conflict: [409, 'This order is {{state}}, so that step is not possible.'],
   rfq_accepted: [409, 'A quote has already been accepted for this RFQ.'],
   rfq_closed: [409, 'This RFQ has been closed.'],
   rfq_expired: [409, 'This RFQ has expired.'],

@@ -1,7 +1,7 @@
 import type { Day, Member, Profile, Supplier } from '@b2b/domain';
 import { thisSecond, todayIn } from '../clock';
 import { prepared } from '../database/prepared';
-import type { Queryable } from '../database/types';
+import type { Database, Queryable } from '../database/types';
 import { Refusal } from '../http/refusal';
 import { digest } from './secrets';
 
@@ -52,6 +52,25 @@ export async function findCaller(db: Queryable, accessToken: string): Promise<Ca
   if (!row) return null;
   const { id, companyId, role, orderLimit, signInId, priceListId, timeZone } = row;
   return { id, companyId, role, orderLimit, signInId, priceListId, today: todayIn(timeZone) };
+}
+
+/**
+ * `findCaller` for a run of requests, such as keystrokes. Within one second, and while the database
+ * is known to be unchanged, the query would only give its last answer again.
+ */
+export function callerFinder(db: Database): (accessToken: string) => Promise<Caller | null> {
+  let known = { revision: -1, second: '', callers: new Map<string, Caller>() };
+  return async accessToken => {
+    const [revision, second] = [db.revision(), thisSecond()];
+    if (revision === undefined) return findCaller(db, accessToken);
+    if (revision !== known.revision || second !== known.second) {
+      known = { revision, second, callers: new Map() };
+    }
+    const { callers } = known;
+    const caller = callers.get(accessToken) ?? (await findCaller(db, accessToken));
+    if (caller) callers.set(accessToken, caller);
+    return caller;
+  };
 }
 
 /** The company that a request is about: the caller's own, unless staff name another. */

@@ -72,6 +72,7 @@ async function setCover(
     .set({ coverImageId })
     .where('id', '=', productId);
   found(await setting.returning('id').executeTakeFirst());
+  tx.publish({ type: 'products_changed', productIds: [productId] });
 }
 
 export async function addImage(

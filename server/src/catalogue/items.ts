@@ -19,26 +19,37 @@ export const itemColumns = [
   'coverImageId',
 ] as const;
 
-type ItemRow = Pick<Selectable<Tables['products']>, (typeof itemColumns)[number]>;
+export type ItemRow = Pick<Selectable<Tables['products']>, (typeof itemColumns)[number]>;
 
 export function thumbnailUrlOf(imageId: string | null): string | null {
   return imageId && `/images/${imageId}/thumbnail`;
 }
 
-export function toItem(row: ItemRow, { price, priceSource }: ResolvedPrice): Item {
+export type OwnFields = Pick<
+  Item,
+  'id' | 'sku' | 'name' | 'unit' | 'packSize' | 'vatRate' | 'thumbnailUrl'
+>;
+
+export function ownFieldsOf({
+  id,
+  sku,
+  name,
+  unit,
+  packSize,
+  vatRate,
+  coverImageId,
+}: ItemRow): OwnFields {
+  return { id, sku, name, unit, packSize, vatRate, thumbnailUrl: thumbnailUrlOf(coverImageId) };
+}
+
+export function toItem(row: ItemRow, price: ResolvedPrice): Item {
+  const { brand, categoryId, archived } = row;
   return {
-    id: row.id,
-    sku: row.sku,
-    name: row.name,
-    brand: row.brand,
-    categoryId: row.categoryId,
-    unit: row.unit,
-    packSize: row.packSize,
-    price,
-    priceSource,
-    vatRate: row.vatRate,
+    ...ownFieldsOf(row),
+    ...price,
+    brand,
+    categoryId,
+    archived,
     stockState: stockStateOf(row),
-    archived: row.archived,
-    thumbnailUrl: thumbnailUrlOf(row.coverImageId),
   };
 }

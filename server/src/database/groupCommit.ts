@@ -10,6 +10,7 @@ interface Job {
 interface Writer {
   /** Runs `work` all or nothing, and settles only once its outcome is on disk. */
   write<Result>(work: () => Promise<Result>): Promise<Result>;
+  commitCount(): number;
   idle(): Promise<void>;
 }
 
@@ -26,6 +27,7 @@ export function groupCommitWriter(connection: Sqlite.Database): Writer {
     'release job',
     'rollback to job',
   ].map(text => connection.prepare(text));
+  let commits = 0;
   let waiting: Job[] = [];
   let draining: Promise<void> | null = null;
 
@@ -51,6 +53,7 @@ export function groupCommitWriter(connection: Sqlite.Database): Writer {
       begin.run();
       const answers = [];
       for (const job of jobs) answers.push(await attempt(job, jobs.length === 1));
+      commits++;
       commit.run();
       for (const answer of answers) answer();
     } catch (error) {
@@ -76,6 +79,7 @@ export function groupCommitWriter(connection: Sqlite.Database): Writer {
         waiting.push({ work, resolve, reject });
         draining ??= drain();
       }),
+    commitCount: () => commits,
     idle: async () => draining ?? undefined,
   };
 }

@@ -127,6 +127,7 @@ export async function openPostgres(connectionString: string, feed: ChangeFeed): 
     transact: work => transact(work, DEADLOCK_RETRIES),
     snapshot: work => transact(async tx => work(await postgresSnapshot(tx)), 0),
     load: work => transact(async tx => work(await postgresLoading(tx)), 0),
+    revision: () => undefined,
     subscribe: listener => feed.subscribe(listener),
     async close() {
       await relay.close();

@@ -48,8 +48,6 @@ function whileInTransaction(connection: Sqlite.Database, run: Run): Run {
       : Promise.reject(new StorageUnavailable(new Error('the transaction has ended')));
 }
 
-const MAPPED_BYTES = 64 * 1024 * 1024;
-
 export function openSqlite(file: string, feed: ChangeFeed): Database {
   const writing = new Sqlite(file);
   writing.pragma('journal_mode = WAL');
@@ -57,8 +55,6 @@ export function openSqlite(file: string, feed: ChangeFeed): Database {
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
   const writer = groupCommitWriter(writing);
-  // A page of search results reads rows from all over the file; mapped, they need no system call.
-  writing.pragma(`mmap_size = ${MAPPED_BYTES}`);
   const reading = new Sqlite(file, { readonly: true });
   const [onWriting, onReading] = [runOn(writing), runOn(reading)];
   const inTransaction = queryable(sqliteFlavour, whileInTransaction(writing, onWriting));
@@ -92,6 +88,7 @@ export function openSqlite(file: string, feed: ChangeFeed): Database {
         writing.pragma('foreign_keys = ON'),
       );
     },
+    revision: writer.commitCount,
     subscribe: listener => feed.subscribe(listener),
     async close() {
       await writer.idle();

@@ -1,4 +1,4 @@
-import type { Day } from '@b2b/domain';
+import type { Day, Money } from '@b2b/domain';
 import type { Caller } from '../accounts/caller';
 import type { ChangeEvent } from '../database/events';
 import type { Queryable } from '../database/types';
@@ -9,7 +9,7 @@ import { Turns } from './Turns';
 
 /** The companies that searched longest ago give way once all overlays together pass this. */
 const MEMORY_BYTES = 128 * 1024 * 1024;
-const BYTES_PER_PRICE = 60;
+const BYTES_PER_PRICE = 90;
 const BYTES_PER_COMPANY = 4096;
 /** Past this many changed orders it is as cheap to read all of the company's purchases. */
 const MOST_CHANGED_ORDERS = 50;
@@ -23,6 +23,10 @@ interface Entry {
   pricedFor: { today: Day; priceListId: string | null } | null;
   /** Null when all purchases must be read. */
   changedOrderIds: string[] | null;
+}
+
+function isPriced({ pricedFor }: Entry, { today, priceListId }: CompanyToday): boolean {
+  return pricedFor?.today === today && pricedFor.priceListId === priceListId;
 }
 
 /**
@@ -54,8 +58,8 @@ export class CompanyOverlays {
     }
   }
 
-  of(caller: CompanyToday): Promise<Overlay> {
-    const { companyId, today, priceListId } = caller;
+  async of(company: CompanyToday): Promise<Overlay> {
+    const { companyId } = company;
     const entry = this.entries.get(companyId) ?? {
       overlay: new Overlay(),
       turns: new Turns(),
@@ -64,32 +68,32 @@ export class CompanyOverlays {
     };
     this.entries.delete(companyId);
     this.entries.set(companyId, entry);
-    return entry.turns.take(async () => {
-      const isPriced =
-        entry.pricedFor?.today === today && entry.pricedFor.priceListId === priceListId;
-      if (isPriced && entry.changedOrderIds?.length === 0) return entry.overlay;
-      try {
-        if (!isPriced) await this.readPrices(entry, caller);
-        await this.readPurchases(entry, companyId);
-      } catch (error) {
-        Object.assign(entry, { pricedFor: null, changedOrderIds: null });
-        throw error;
-      }
-      this.evict();
-      return entry.overlay;
-    });
+    const isCurrent = isPriced(entry, company) && entry.changedOrderIds?.length === 0;
+    if (!isCurrent || entry.turns.isBusy) await entry.turns.take(() => this.update(entry, company));
+    return entry.overlay;
+  }
+
+  private async update(entry: Entry, company: CompanyToday): Promise<void> {
+    try {
+      if (!isPriced(entry, company)) await this.readPrices(entry, company);
+      await this.readPurchases(entry, company.companyId);
+    } catch (error) {
+      Object.assign(entry, { pricedFor: null, changedOrderIds: null });
+      throw error;
+    }
+    this.evict();
   }
 
   private async readPrices(entry: Entry, { today, priceListId }: CompanyToday): Promise<void> {
     entry.pricedFor = { today, priceListId };
-    const prices = new Map<number, number | null>();
+    const prices = new Map<number, Money | null>();
     for (const [seq, term] of priceListId
       ? await readContractPrices(this.db, priceListId, today)
       : []) {
       const slot = this.index.slotOf(seq);
       // Another process has made the product, and its event is still on the way.
       if (slot === undefined) entry.pricedFor = null;
-      else prices.set(slot, term ? Number(term.price) : null);
+      else prices.set(slot, term?.price ?? null);
     }
     entry.overlay.setContractPrices(prices);
   }

@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { readCategories } from '../catalogue/categoryTree';
 import type { ChangeEvent } from '../database/events';
 import type { Queryable } from '../database/types';
-import { readInStock, readProductsAfter, readProductsBy } from './reads';
+import { readProductsAfter, readProductsBy, readStockStates } from './reads';
 import { type IndexedProduct, ProductIndex } from './store/ProductIndex';
 import { Turns } from './Turns';
 
@@ -60,6 +60,7 @@ export class IndexFollower {
         return products.at(-1)?.seq;
       });
     }
+    this.index.nameOrder.settle();
   }
 
   private async readTree(): Promise<void> {
@@ -69,10 +70,12 @@ export class IndexFollower {
     await this.readProducts('seq', moved);
   }
 
-  private readProducts(column: 'id' | 'seq', keys: (string | number)[]): Promise<void> {
-    return this.inBatches(keys, async batch =>
+  private async readProducts(column: 'id' | 'seq', keys: (string | number)[]): Promise<void> {
+    await this.inBatches(keys, async batch =>
       this.upsert(await readProductsBy(this.db, column, batch)),
     );
+    // Or else the next search would.
+    if (keys.length > 0) this.index.nameOrder.settle();
   }
 
   /** Another process may have made a product's category, whose event is still on the way. */
@@ -87,8 +90,9 @@ export class IndexFollower {
   }
 
   private async readStock(ids: string[]): Promise<void> {
-    for (const [seq, inStock] of await readInStock(this.db, ids))
-      this.index.setInStock(seq, inStock);
+    for (const [seq, state] of await readStockStates(this.db, ids)) {
+      this.index.setStockState(seq, state);
+    }
   }
 
   /** Each batch takes its own turn, so that an order need not wait for a whole import. */

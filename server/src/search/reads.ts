@@ -2,38 +2,23 @@ import {
   type ContractTerm,
   type Day,
   purchasedStates,
+  type StockState,
   stockStateOf,
   termInForce,
 } from '@b2b/domain';
-import type { Selectable } from 'kysely';
-import { itemColumns } from '../catalogue/items';
+import { itemColumns, type ItemRow } from '../catalogue/items';
 import { prepared } from '../database/prepared';
-import type { Tables } from '../database/tables';
 import type { Queryable } from '../database/types';
+import { cardOf } from './cards';
 import type { IndexedProduct } from './store/ProductIndex';
 
-const stockColumns = ['seq', 'onHand', 'reserved', 'lowStockAt'] as const;
-const indexedColumns = [
-  ...stockColumns,
-  'sku',
-  'name',
-  'brand',
-  'categoryId',
-  'listPrice',
-  'archived',
-] as const;
+const indexedColumns = ['seq', ...itemColumns] as const;
 
-type Row<Columns extends readonly (keyof Tables['products'])[]> = Pick<
-  Selectable<Tables['products']>,
-  Columns[number]
->;
-
-const isInStock = (row: Row<typeof stockColumns>): boolean => stockStateOf(row) !== 'out';
-
-function toIndexed(row: Row<typeof indexedColumns>): IndexedProduct {
+function toIndexed(row: ItemRow & { seq: number }): IndexedProduct {
   const { seq, sku, name, brand, categoryId, archived } = row;
   const listPrice = Number(row.listPrice);
-  return { seq, sku, name, brand, categoryId, listPrice, inStock: isInStock(row), archived };
+  const stockState = stockStateOf(row);
+  return { seq, sku, name, brand, categoryId, listPrice, stockState, archived, card: cardOf(row) };
 }
 
 export async function readProductsAfter(
@@ -55,22 +40,18 @@ export async function readProductsBy(
 }
 
 const selectStock = prepared(({ query, flavour }, args: { ids: readonly string[] }) =>
-  query.selectFrom('products').select(stockColumns).where(flavour.isAnyOf('id', args.ids)),
-);
-
-export async function readInStock(
-  db: Queryable,
-  ids: readonly string[],
-): Promise<[seq: number, inStock: boolean][]> {
-  return (await selectStock(db, { ids })).map(row => [row.seq, isInStock(row)]);
-}
-
-export const selectItems = prepared(({ query, flavour }, args: { seqs: readonly number[] }) =>
   query
     .selectFrom('products')
-    .select(['seq', ...itemColumns])
-    .where(flavour.isAnyOf('seq', args.seqs)),
+    .select(['seq', 'onHand', 'reserved', 'lowStockAt'])
+    .where(flavour.isAnyOf('id', args.ids)),
 );
+
+export async function readStockStates(
+  db: Queryable,
+  ids: readonly string[],
+): Promise<[seq: number, state: StockState][]> {
+  return (await selectStock(db, { ids })).map(row => [row.seq, stockStateOf(row)]);
+}
 
 /** By product `seq`: the term in force on the day, if any, for each product on a price list. */
 export async function readContractPrices(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { ClientRequest } from '../../src/client/apiClient';
 import { inDays, type Person } from '../support/people';
@@ -81,6 +82,31 @@ describe('the next search after a change', () => {
     expect((await find(buyer, { q: 'mallet' })).facets.brands).toEqual([
       { name: 'Stahl', count: 1 },
     ]);
+  });
+
+  it('shows every field as the product itself does', async () => {
+    const product = await staff.addProduct({ sku: 'K1', stockQty: 10, lowStockAt: 4 });
+    const params = { id: product.id };
+    const expectSame = async (fields: object) => {
+      const [{ bought: _, ...item }] = (await find(buyer, {})).items;
+      expect(await buyer.call('getProduct', { params })).toMatchObject(item);
+      expect(item).toMatchObject(fields);
+    };
+    await buyer.order([product, 6]);
+    await expectSame({ stockState: 'low' });
+    const { id: categoryId } = await staff.call('createCategory', { body: { name: 'Saws' } });
+    const texts = { sku: 'K"1\\', name: 'Säge 1/2" "price":"0 🪚', brand: 'A"B', unit: 'm²' };
+    const fields = { ...texts, categoryId, packSize: 3, vatRate: '0.07' };
+    await edit(product, { ...fields, listPrice: '0.0044' });
+    await expectSame({ ...fields, price: '0.0044' });
+    await agree(product, '7.50');
+    await expectSame({ ...fields, price: '7.50' });
+    const blank = { width: 8, height: 8, channels: 3, background: 'red' } as const;
+    const file = await sharp({ create: blank }).png().toBuffer();
+    const [imageId] = (await staff.call('addProductImage', { params, file })).imageIds;
+    await expectSame({ thumbnailUrl: `/images/${imageId}/thumbnail` });
+    await staff.call('deleteProductImage', { params: { ...params, imageId } });
+    await expectSame({ thumbnailUrl: null });
   });
 
   it('follows a category that is renamed or moved', async () => {

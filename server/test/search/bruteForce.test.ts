@@ -1,7 +1,10 @@
+import { stockStates } from '@b2b/domain';
 import distance from 'damerau-levenshtein';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { search, type SearchRequest } from '../../src/search/query/search';
+import { Dictionary } from '../../src/search/store/Dictionary';
+import { sortNameOf } from '../../src/search/store/NameOrder';
 import { Overlay } from '../../src/search/store/Overlay';
 import { type IndexedProduct, ProductIndex } from '../../src/search/store/ProductIndex';
 import { isSlipsApart } from '../../src/search/text/slips';
@@ -69,7 +72,8 @@ const products = fc
     brand: fc.constantFrom(...BRANDS),
     categoryId: fc.constantFrom(null, ...CATEGORIES.map(({ id }) => id)),
     listPrice: fc.nat(20),
-    inStock: fc.boolean(),
+    stockState: fc.constantFrom(...stockStates),
+    card: fc.constant(''),
     archived: fc.nat(4).map(draw => draw === 0),
   })
   .map(({ words, series, ...rest }) => ({
@@ -106,7 +110,7 @@ function checkSearch(
   const all = [...stock.values()];
   const overlay = new Overlay();
   overlay.setContractPrices(
-    new Map(all.filter(hasContract).map(p => [index.slotOf(p.seq)!, priceOf(p)])),
+    new Map(all.filter(hasContract).map(p => [index.slotOf(p.seq)!, priceOf(p).toFixed(2)])),
   );
   for (const product of all) overlay.setBought(index.slotOf(product.seq)!, wasBought(product));
   const result = search(index, request, overlay);
@@ -117,7 +121,7 @@ function checkSearch(
     expect(result.correctedQuery).toBeNull();
   const flagged = visible.filter(
     product =>
-      (!request.inStock || product.inStock) &&
+      (!request.inStock || product.stockState !== 'out') &&
       (!request.contract || hasContract(product)) &&
       (!request.bought || wasBought(product)),
   );
@@ -140,6 +144,10 @@ function checkSearch(
   if (request.sort.endsWith('price')) {
     const sign = request.sort === 'price' ? 1 : -1;
     expect(found.map(priceOf)).toEqual(found.map(priceOf).sort((a, b) => sign * (a - b)));
+  }
+  if (request.sort === 'name') {
+    const keyOf = ({ name, sku }: IndexedProduct) => `${sortNameOf(name)}\0${sku}`;
+    expect(found.map(keyOf)).toEqual(found.map(keyOf).sort());
   }
   for (const product of productsAt(result.similar)) {
     expect(flagged.filter(each => passes(each) && !found.includes(each))).toContain(product);
@@ -224,6 +232,26 @@ it('does not grow as the same products are edited again and again', () => {
   const settled = footprint();
   for (let round = 5; round < 60; round++) editAll(round);
   expect(footprint()).toEqual(settled);
+});
+
+it('finds the words that are in the dictionary, through entries and removals', () => {
+  const words = fc.array(fc.nat(300).map(String), { maxLength: 120, size: 'max' });
+  fc.assert(
+    fc.property(fc.array(fc.tuple(words, words), { maxLength: 6 }), rounds => {
+      const dictionary = new Dictionary();
+      const numbers = new Map<string, number>();
+      for (const [entered, removed] of rounds) {
+        for (const text of entered) numbers.set(text, dictionary.enter(text));
+        dictionary.remove(new Set(removed.flatMap(text => numbers.get(text) ?? [])));
+        for (const text of removed) numbers.delete(text);
+        const all = Array.from({ length: 301 }, (_, number) => String(number));
+        expect(all.map(text => dictionary.find(text))).toEqual(
+          all.map(text => numbers.get(text) ?? 0),
+        );
+      }
+    }),
+    { seed: 3, numRuns: 50 },
+  );
 });
 
 it('tells one slip as the library does', () => {

@@ -54,13 +54,13 @@ it('does not take a fraction for the start of a SKU', () => {
 
 it('breaks near ties by bought before, contract and in stock, but not a clear lead', () => {
   const { find, overlay } = shopOf(
-    { name: 'A glove', inStock: false },
+    { name: 'A glove', stockState: 'out' },
     'B glove',
-    { name: 'C glove', inStock: false },
-    { name: 'D glove', inStock: false },
+    { name: 'C glove', stockState: 'out' },
+    { name: 'D glove', stockState: 'out' },
     'Foxglove',
   );
-  overlay.setContractPrices(new Map([2, 4].map(slot => [slot, 1])));
+  overlay.setContractPrices(new Map([2, 4].map(slot => [slot, '1.00'])));
   for (const slot of [3, 4]) overlay.setBought(slot, true);
   expect(find('glove').items).toEqual(['D glove', 'C glove', 'B glove', 'A glove', 'Foxglove']);
 });

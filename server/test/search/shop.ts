@@ -33,10 +33,10 @@ function categoriesOf(products: IndexedProduct[]): Category[] {
 export function shopOf(...stock: Stocked[]) {
   const products = stock.map((given, seq): IndexedProduct => {
     const fields = typeof given === 'string' ? { name: given } : given;
-    const blank = { brand: '', categoryId: null, listPrice: 1, inStock: true, archived: false };
+    const blank = { brand: '', categoryId: null, listPrice: 1, archived: false, card: '' };
     // SKUs of a script that no test types.
     const sku = [...String(seq)].map(digit => String.fromCharCode(0x10d0 + Number(digit))).join('');
-    return { seq, sku, name: fields.sku ?? '', ...blank, ...fields };
+    return { seq, sku, name: fields.sku ?? '', stockState: 'in_stock', ...blank, ...fields };
   });
   const index = new ProductIndex();
   index.replaceCategories(categoriesOf(products));

@@ -7,7 +7,6 @@ const refusals = Object.fromEntries(
 
 export const errors: Record<ErrorCode | LocalErrorCode, string> = {
   ...refusals,
-  order_state_conflict: 'This order is {{state}}, so that step is not possible.',
   offline: 'The server cannot be reached. Check your connection and try again.',
   cancelled: 'This was cancelled before it finished.',
   unexpected: 'Something unexpected happened. Try again, or update the app.',

@@ -1,6 +1,7 @@
 import { isAtomToken, type WordIndex, wordOfToken } from '../store/WordIndex';
 import { phraseGradeAt } from './grade';
 import type { Matches } from './gather';
+import type { Phrase } from './phrases';
 import type { ResolvedTerm } from './resolve';
 import { Scratch } from './Scratch';
 
@@ -13,6 +14,8 @@ const REVERSED = [1, 0.55, 0.4, 0.25];
 const FAR = -100;
 
 const termScratch = new Scratch(new Int32Array(0));
+const seenAtScratch = new Scratch(new Int32Array(0));
+const closestScratch = new Scratch(new Float64Array(0));
 
 /** Adds a bonus to the matches at these positions for typed neighbours that stand close together. */
 export function rewardCloseness(
@@ -28,15 +31,22 @@ export function rewardCloseness(
       for (let at = 0; at < words.length; at++) termsOfWord[words[at]] |= 1 << term;
     }
   });
-  const phrases = terms.flatMap((each, term) => each.phrases.map(phrase => ({ term, phrase })));
+  const phrases: { term: number; phrase: Phrase }[] = [];
+  terms.forEach((each, term) => {
+    for (const phrase of each.phrases)
+      if (phrase.anchors.length > 0) phrases.push({ term, phrase });
+  });
   const { values, starts, lengths } = tokens;
-  const seenAt = new Int32Array(terms.length + 1);
+  const seenAt = seenAtScratch.sized(terms.length + 1);
   // Entry n is for terms n - 1 and n.
-  const closest = new Float64Array(terms.length + 1);
+  const closest = closestScratch.sized(terms.length + 1);
 
   for (const match of positions) {
-    seenAt.fill(FAR);
-    closest.fill(0);
+    // `fill` costs more to call than this takes.
+    for (let term = 0; term <= terms.length; term++) {
+      seenAt[term] = FAR;
+      closest[term] = 0;
+    }
     let position = 0;
     for (let at = starts[slots[match]], end = at + lengths[slots[match]]; at < end; at++) {
       const word = wordOfToken(values[at]);
@@ -67,7 +77,9 @@ export function rewardCloseness(
     scores[match] += (CLOSENESS_WORTH * sum) / (terms.length - 1);
   }
 
-  for (const { words } of groups.flat()) {
-    for (let at = 0; at < words.length; at++) termsOfWord[words[at]] = 0;
+  for (const ofTerm of groups) {
+    for (const { words } of ofTerm) {
+      for (let at = 0; at < words.length; at++) termsOfWord[words[at]] = 0;
+    }
   }
 }

@@ -102,9 +102,7 @@ function splits(evidence: Evidence, typed: string): Candidate[] {
     const words = [typed.slice(0, at), typed.slice(at)].map(half =>
       evidence.index.words.dictionary.find(half),
     );
-    const [first, second] = words.every(Boolean)
-      ? words.map(word => weigh(evidence, word ?? 0))
-      : [];
+    const [first, second] = words.every(Boolean) ? words.map(word => weigh(evidence, word)) : [];
     if (!first || !second) continue;
     found.push({
       text: `${first.text} ${second.text}`,

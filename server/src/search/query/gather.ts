@@ -24,7 +24,6 @@ interface Tolerance {
   missedWeight: number;
 }
 
-const EVERY_TERM: Tolerance = { missedWords: -1, missedWeight: 0 };
 /** Reading one product's words costs about as much as this many postings. */
 const POSTINGS_PER_PRODUCT = 60;
 const POSTINGS_PER_WORD = 1;
@@ -57,39 +56,47 @@ function gradeTerm({ words }: ProductIndex, term: ResolvedTerm, field: Field): v
   for (const phrase of term.phrases) gradeByPhrase(words, phrase, field);
 }
 
-/** What each product in the field has scored and missed so far, and what it may miss. */
-interface Standings extends Tolerance {
-  scores: Float64Array;
-  wordsMissed: Uint8Array;
-  weightMissed: Float64Array;
+/** By position in the field: what each product has missed so far, beside what it may miss. */
+interface Misses extends Tolerance {
+  words: Uint8Array;
+  weights: Float64Array;
 }
 
-/** Scores the field for a term, drops those that now miss too much, and counts the rest. */
-function settle(
-  field: Field,
-  standings: Standings,
-  gain: number,
-  words: number,
-  weight: number,
-): number {
+/** Adds each product's grade to its score, and drops those without one. */
+function keepGraded(field: Field, scores: Float64Array, weight: number): void {
   const { grades, slots, count } = field;
-  const { scores, wordsMissed, weightMissed, missedWords, missedWeight } = standings;
-  const worth = gain / FULL_GRADE;
+  const worth = weight / FULL_GRADE;
+  let kept = 0;
+  for (let at = 0; at < count; at++) {
+    const slot = slots[at];
+    const grade = grades[slot];
+    if (grade === UNMATCHED) grades[slot] = 0;
+    else {
+      grades[slot] = UNMATCHED;
+      scores[kept] = scores[at] + grade * worth;
+      slots[kept++] = slot;
+    }
+  }
+  field.count = kept;
+}
+
+/** The same, but a product without a grade stays unless it now misses too much. */
+function keepTolerated(field: Field, scores: Float64Array, weight: number, misses: Misses): void {
+  const { grades, slots, count } = field;
+  const { words, weights, missedWords, missedWeight } = misses;
+  const worth = weight / FULL_GRADE;
   let kept = 0;
   for (let at = 0; at < count; at++) {
     const slot = slots[at];
     const grade = grades[slot];
     if (grade !== UNMATCHED) {
       scores[kept] = scores[at] + grade * worth;
-      wordsMissed[kept] = wordsMissed[at];
-      weightMissed[kept] = weightMissed[at];
-    } else if (
-      wordsMissed[at] + words <= missedWords ||
-      weightMissed[at] + weight <= missedWeight
-    ) {
+      words[kept] = words[at];
+      weights[kept] = weights[at];
+    } else if (words[at] < missedWords || weights[at] + weight <= missedWeight) {
       scores[kept] = scores[at];
-      wordsMissed[kept] = wordsMissed[at] + words;
-      weightMissed[kept] = weightMissed[at] + weight;
+      words[kept] = words[at] + 1;
+      weights[kept] = weights[at] + weight;
     } else {
       grades[slot] = 0;
       continue;
@@ -97,12 +104,22 @@ function settle(
     grades[slot] = UNMATCHED;
     slots[kept++] = slot;
   }
-  return kept;
+  field.count = kept;
+}
+
+/** Adds each product's grade, if it has one, to its score. */
+function addGrades({ grades, slots, count }: Field, scores: Float64Array, weight: number): void {
+  const worth = weight / FULL_GRADE;
+  for (let at = 0; at < count; at++) {
+    if (grades[slots[at]] === UNMATCHED) continue;
+    scores[at] += grades[slots[at]] * worth;
+    grades[slots[at]] = UNMATCHED;
+  }
 }
 
 /** In slot order, every later pass reads its columns from start to end, which is much quicker. */
 function sortIfLarge({ grades, slots, count }: Field): void {
-  if (count < grades.length / 16) return;
+  if (count < grades.length / 10) return;
   for (let slot = 0, at = 0; at < count; slot++) {
     slots[at] = slot;
     // Adds 1 unless the grade is 0, without a branch to mispredict.
@@ -116,47 +133,78 @@ function dismiss({ grades, slots, count }: Field): void {
   else for (let at = 0; at < count; at++) grades[slots[at]] = 0;
 }
 
+function openField(index: ProductIndex, { slots }: Matches): Field {
+  return { grades: gradeScratch.sized(index.size), slots, count: 0, isOpen: true };
+}
+
+const rarestFirst = (terms: ResolvedTerm[]): ResolvedTerm[] =>
+  terms.length > 1 ? terms.toSorted((a, b) => a.cost - b.cost) : terms;
+
+export const weightOf = (terms: ResolvedTerm[]): number =>
+  terms.reduce((sum, term) => sum + term.weight, 0);
+
 /**
- * The products that match the terms, archived ones too, each scored about 0 to 1 by how well.
- * It starts with the rarest term, and later terms only narrow the field once nothing new can join.
- * Hints only add to the scores.
+ * The products that match every term, archived ones too, each scored about 0 to 1 by how well.
+ * The rarest term finds them, and the others only narrow the field.
  */
-export function gather(
+export function gather(index: ProductIndex, terms: ResolvedTerm[]): Matches {
+  const matches = noMatches(index);
+  const field = openField(index, matches);
+  const totalWeight = weightOf(terms);
+  for (const term of rarestFirst(terms)) {
+    gradeTerm(index, term, field);
+    if (field.isOpen) {
+      sortIfLarge(field);
+      matches.scores.fill(0, 0, field.count);
+      field.isOpen = false;
+    }
+    keepGraded(field, matches.scores, term.weight / totalWeight);
+    if (field.count === 0) break;
+  }
+  dismiss(field);
+  matches.count = field.count;
+  return matches;
+}
+
+/** The same for products that miss some terms. Hints only add to the scores. */
+export function gatherLoosely(
   index: ProductIndex,
   terms: ResolvedTerm[],
-  { missedWords, missedWeight } = EVERY_TERM,
-  hints: ResolvedTerm[] = [],
+  { missedWords, missedWeight }: Tolerance,
+  hints: ResolvedTerm[],
 ): Matches {
-  const { slots, scores } = noMatches(index);
-  const wordsMissed = missedWordScratch.sized(index.size);
-  const weightMissed = missedWeightScratch.sized(index.size);
-  const standings = { scores, wordsMissed, weightMissed, missedWords, missedWeight };
-  const field: Field = { grades: gradeScratch.sized(index.size), slots, count: 0, isOpen: true };
-  const totalWeight = terms.reduce((sum, term) => sum + term.weight, 0);
+  const matches = noMatches(index);
+  const { scores } = matches;
+  const field = openField(index, matches);
+  const words = missedWordScratch.sized(index.size);
+  const weights = missedWeightScratch.sized(index.size);
+  const misses = { words, weights, missedWords, missedWeight };
+  const totalWeight = weightOf(terms);
   // What a product that joins now has missed.
   let wordsSoFar = 0;
   let weightSoFar = 0;
-  for (const term of terms.toSorted((a, b) => a.cost - b.cost)) {
+  for (const term of rarestFirst(terms)) {
     field.isOpen = wordsSoFar <= missedWords || weightSoFar <= missedWeight;
     if (!field.isOpen && field.count === 0) break;
     const earlier = field.count;
     gradeTerm(index, term, field);
     if (earlier === 0) sortIfLarge(field);
     scores.fill(0, earlier, field.count);
-    wordsMissed.fill(wordsSoFar, earlier, field.count);
-    weightMissed.fill(weightSoFar, earlier, field.count);
+    words.fill(wordsSoFar, earlier, field.count);
+    weights.fill(weightSoFar, earlier, field.count);
     const weight = term.weight / totalWeight;
-    field.count = settle(field, standings, weight, 1, weight);
+    keepTolerated(field, scores, weight, misses);
     wordsSoFar++;
     weightSoFar += weight;
   }
   field.isOpen = false;
   for (const hint of hints) {
     gradeTerm(index, hint, field);
-    settle(field, standings, hint.weight / totalWeight, 0, 0);
+    addGrades(field, scores, hint.weight / totalWeight);
   }
   dismiss(field);
-  return { count: field.count, slots, scores };
+  matches.count = field.count;
+  return matches;
 }
 
 /** Keeps the matches whose slots pass. */

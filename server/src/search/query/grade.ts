@@ -7,8 +7,9 @@ import {
   wordOfToken,
 } from '../store/WordIndex';
 import { Place } from '../text/productWords';
-import type { Phrase, WordGroup } from './resolve';
+import type { Phrase } from './phrases';
 import { Scratch } from './Scratch';
+import type { WordGroup } from './wordGroups';
 
 /**
  * A grade says how well one product matches one term, and fits a byte. 0 is out of the running,
@@ -21,10 +22,10 @@ const placeWorth: Record<keyof typeof Place, number> = {
   kind: 1.22,
   head: 1.1,
   name: 1,
-  detail: 0.72,
-  fragment: 0.6,
   brand: 1,
+  detail: 0.72,
   category: 0.72,
+  fragment: 0.6,
   sku: 0.9,
 };
 const gradeByPlace = new Float64Array(8);
@@ -134,13 +135,11 @@ export function gradeByPhrase(index: WordIndex, phrase: Phrase, field: Field): v
   const { anchors } = phrase;
   const { grades, isOpen } = field;
   for (let each = 0; each < anchors.length; each++) {
-    let previous = -1;
     for (let at = starts[anchors[each]], end = at + lengths[anchors[each]]; at < end; at++) {
       const slot = slotOfPosting(values[at]);
-      if (slot !== previous && grades[slot] < FULL_GRADE && (isOpen || grades[slot] !== 0)) {
+      if (grades[slot] < FULL_GRADE && (isOpen || grades[slot] !== 0)) {
         gradePhraseIn(index, phrase, slot, field);
       }
-      previous = slot;
     }
   }
 }

@@ -1,7 +1,8 @@
 import type { ProductIndex } from '../store/ProductIndex';
 import { parseQuery } from '../text/queryTerms';
 import { wordsWithSlips } from './correct';
-import { type ResolvedTerm, resolveTerm, sameWords, type WordGroup } from './resolve';
+import { type ResolvedTerm, resolveTerm } from './resolve';
+import { sameWords, type WordGroup } from './wordGroups';
 
 const SHORTEST_PART = 4;
 const SHORTEST_MISSPELT = 4;

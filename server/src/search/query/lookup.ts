@@ -1,10 +1,11 @@
 import { limits, type LineReading, type PastedLine } from '@b2b/domain';
+import { Flag } from '../store/flags';
 import { NO_OVERLAY } from '../store/Overlay';
-import { Flag, type ProductIndex } from '../store/ProductIndex';
+import type { ProductIndex } from '../store/ProductIndex';
 import { search } from './search';
 
 /** A pasted line's product, or else the ones to choose from, by slot. */
-export interface ResolvedLine {
+interface ResolvedLine {
   text: string;
   qty: LineReading['qty'];
   slot: number | undefined;

@@ -1,5 +1,6 @@
+import { Flag } from '../store/flags';
 import type { Overlay } from '../store/Overlay';
-import { Flag, type ProductIndex } from '../store/ProductIndex';
+import type { ProductIndex } from '../store/ProductIndex';
 import type { Matches } from './gather';
 import { Scratch } from './Scratch';
 

@@ -1,7 +1,8 @@
 import type { Dictionary } from '../store/Dictionary';
 import type { ParsedQuery } from '../text/queryTerms';
 import { isSlipsApart } from '../text/slips';
-import type { ResolvedTerm, WordGroup } from './resolve';
+import type { ResolvedTerm } from './resolve';
+import type { WordGroup } from './wordGroups';
 
 export const NEAR_QUALITY = 0.7;
 /** As many as "dw 746 x" has. */
@@ -17,14 +18,17 @@ const withDigits = (text: string): string =>
 
 function nearGroups(dictionary: Dictionary, text: string, match: WordGroup['match']): WordGroup[] {
   if (!isPartNumber(text)) return [];
-  // One slip cannot spoil both halves.
+  // Only a swap across the middle spoils both halves.
   const middle = text.length >> 1;
   const sharingHalf = [
     dictionary.grams.startingWith(text.slice(0, middle)),
-    dictionary.grams.holding(text.slice(Math.min(middle + 1, text.length - 2))),
+    dictionary.grams.holding(text.slice(middle)),
   ];
-  const misread = withDigits(text) === text ? undefined : dictionary.find(withDigits(text));
-  const words = misread ? [misread] : [];
+  const swapped =
+    text.slice(0, middle - 1) + text[middle] + text[middle - 1] + text.slice(middle + 1);
+  const words = [withDigits(text), swapped]
+    .map(other => (other === text ? 0 : dictionary.find(other)))
+    .filter(word => word !== 0);
   for (const candidates of sharingHalf) {
     for (let at = 0; at < candidates.length; at++) {
       if (Math.abs(dictionary.lengths[candidates[at]] - text.length) > 1) continue;

@@ -1,8 +1,7 @@
 import { type ProductSort, skuKeyOf } from '@b2b/domain';
+import { ALL_FLAGS, Flag } from '../store/flags';
 import type { Overlay } from '../store/Overlay';
-import { Flag, type ProductIndex } from '../store/ProductIndex';
-import { placeOfPosting, slotOfPosting } from '../store/WordIndex';
-import { Place } from '../text/productWords';
+import type { ProductIndex, SkuMatches } from '../store/ProductIndex';
 import type { ParsedQuery } from '../text/queryTerms';
 import { rewardCloseness } from './closeness';
 import type { Matches } from './gather';
@@ -17,7 +16,7 @@ const lengthPenalty = Float64Array.from({ length: 256 }, (_, words) => 0.07 * Ma
 
 /** By flags. Together they are worth a few words of name length, so they only break near ties. */
 const preference = Float64Array.from(
-  { length: 32 },
+  { length: ALL_FLAGS + 1 },
   (_, flags) =>
     (flags & Flag.bought ? 0.028 : 0) +
     (flags & Flag.contract ? 0.014 : 0) +
@@ -25,7 +24,7 @@ const preference = Float64Array.from(
     (flags & Flag.archived ? 0.05 : 0),
 );
 
-const ABOVE_ANY_LEAD = 2 ** 56;
+const ABOVE_ANY_RANK = 2 ** 40;
 
 /** Each SKU tier outranks any score below it. */
 const Tier = { prefix: 1, alike: 2, exact: 3 };
@@ -33,23 +32,20 @@ const TIER_WORTH = 10;
 const tierScratch = new Scratch(new Uint8Array(0));
 
 function skusStartingWith(index: ProductIndex, query: ParsedQuery): number[] {
-  const { postings, dictionary } = index.words;
-  const words = dictionary.grams.startingWith(query.bare);
-  const { values, starts, lengths } = postings;
-  const slots: number[] = [];
-  for (let each = 0; each < words.length; each++) {
-    for (let at = starts[words[each]], end = at + lengths[words[each]]; at < end; at++) {
-      if (placeOfPosting(values[at]) === Place.sku) slots.push(slotOfPosting(values[at]));
-    }
-  }
+  const { words } = index;
+  const slots = words.slotsWithSkus(words.dictionary.grams.startingWith(query.bare));
   if (!query.isShortSize) return slots;
   const typed = skuKeyOf(query.typed);
-  return slots.filter(slot => index.skuKeys[slot].startsWith(typed));
+  return slots.filter(slot => index.nameOrder.skuKeyAt(slot).startsWith(typed));
 }
 
-export function raiseSkuMatches(index: ProductIndex, query: ParsedQuery, matches: Matches): void {
+export function raiseSkuMatches(
+  index: ProductIndex,
+  query: ParsedQuery,
+  { alike, exact }: SkuMatches,
+  matches: Matches,
+): void {
   const prefixed = /\d/.test(query.bare) ? skusStartingWith(index, query) : [];
-  const { alike, exact } = index.findSku(query.typed);
   if (prefixed.length + alike.length === 0) return;
   const tiers = tierScratch.sized(index.size);
   for (const slot of prefixed) tiers[slot] = Tier.prefix;
@@ -70,17 +66,18 @@ export interface Ranking {
 
 function scoreForSort(index: ProductIndex, matches: Matches, ranking: Ranking): void {
   const { count, slots, scores } = matches;
-  const { flags, listPrices, nameLengths, nameLeads } = index;
+  const { flags, listPrices, nameLengths } = index;
+  const { ranks } = index.nameOrder;
   const { sort, terms, overlay } = ranking;
   const own = overlay.flags;
   if (sort === 'name') {
-    for (let at = 0; at < count; at++) scores[at] = -nameLeads[slots[at]];
+    for (let at = 0; at < count; at++) scores[at] = -ranks[slots[at]];
   } else if (sort === 'relevance') {
     const isBrowsing = terms.length === 0;
     for (let at = 0; at < count; at++) {
       const slot = slots[at];
       const preferred = preference[flags[slot] | (slot < own.length ? own[slot] : 0)];
-      if (isBrowsing) scores[at] = preferred * ABOVE_ANY_LEAD - nameLeads[slot];
+      if (isBrowsing) scores[at] = preferred * ABOVE_ANY_RANK - ranks[slot];
       else scores[at] += preferred - lengthPenalty[nameLengths[slot]];
     }
   } else {
@@ -88,8 +85,8 @@ function scoreForSort(index: ProductIndex, matches: Matches, ranking: Ranking): 
     for (let at = 0; at < count; at++) {
       const slot = slots[at];
       const hasContract = slot < own.length && (own[slot] & Flag.contract) !== 0;
-      const contractPrice = hasContract ? overlay.contractPrices.get(slot) : undefined;
-      scores[at] = direction * (contractPrice ?? listPrices[slot]);
+      const price = hasContract ? Number(overlay.contractPrices.get(slot)) : listPrices[slot];
+      scores[at] = direction * price;
     }
   }
 }

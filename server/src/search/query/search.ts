@@ -1,6 +1,7 @@
 import type { ProductSort } from '@b2b/domain';
+import { Flag } from '../store/flags';
 import type { Overlay } from '../store/Overlay';
-import { Flag, type ProductIndex } from '../store/ProductIndex';
+import { NO_SKUS, type ProductIndex, type SkuMatches } from '../store/ProductIndex';
 import { type ParsedQuery, parseQuery } from '../text/queryTerms';
 import { correctQuery, type IsVisible } from './correct';
 import { type Facets, facetsOf } from './facets';
@@ -37,21 +38,24 @@ interface Found {
   query: ParsedQuery | null;
   terms: ResolvedTerm[];
   matches: Matches;
-  exactSku?: number | undefined;
+  skus: SkuMatches;
+  exactSku: number | undefined;
 }
 
 function find(index: ProductIndex, typed: string, isVisible: IsVisible): Found {
   const query = parseQuery(typed);
   const terms = query.terms.map(term => resolveTerm(index, term));
   const matches = gather(index, terms);
-  const { exact } = index.findSku(typed);
-  if (exact === undefined || !isVisible(exact)) return { query, terms, matches };
+  const skus = index.findSku(typed);
+  const { exact } = skus;
+  if (exact === undefined || !isVisible(exact))
+    return { query, terms, matches, skus, exactSku: undefined };
   // However oddly a SKU is spelled, typing it finds it.
   if (!matches.slots.subarray(0, matches.count).includes(exact)) {
     matches.slots[matches.count] = exact;
     matches.scores[matches.count++] = 0;
   }
-  return { query, terms, matches, exactSku: exact };
+  return { query, terms, matches, skus, exactSku: exact };
 }
 
 function hasVisible({ count, slots }: Matches, isVisible: IsVisible): boolean {
@@ -60,11 +64,20 @@ function hasVisible({ count, slots }: Matches, isVisible: IsVisible): boolean {
 }
 
 function findCorrected(index: ProductIndex, typed: string, isVisible: IsVisible): Found {
-  if (typed.length < SHORTEST_QUERY) return { query: null, terms: [], matches: allProducts(index) };
+  if (typed.length < SHORTEST_QUERY) {
+    return {
+      query: null,
+      terms: [],
+      matches: allProducts(index),
+      skus: NO_SKUS,
+      exactSku: undefined,
+    };
+  }
   const found = find(index, typed, isVisible);
   if (hasVisible(found.matches, isVisible)) return found;
   const corrected = correctQuery(index, typed, found.terms, isVisible);
-  if (corrected === null) return { ...found, matches: { ...found.matches, count: 0 } };
+  found.matches.count = 0;
+  if (corrected === null) return found;
   // A corrected word must not open a product as if its SKU had been scanned.
   return { ...find(index, corrected, isVisible), exactSku: undefined };
 }
@@ -77,17 +90,27 @@ export function search(
   const { q, sort, page, pageSize } = request;
   const isVisible: IsVisible = slot =>
     request.includeArchived || (index.flags[slot] & Flag.archived) === 0;
-  const { query, terms, matches, exactSku } = findCorrected(index, q, isVisible);
+  const { query, terms, matches, skus, exactSku } = findCorrected(index, q, isVisible);
   const hasMatches = hasVisible(matches, isVisible);
   const facets = facetsOf(index, narrow(index, matches, request, overlay), request);
   const total = matches.count;
-  if (query && sort === 'relevance') raiseSkuMatches(index, query, matches);
+  if (query && sort === 'relevance') raiseSkuMatches(index, query, skus, matches);
   const ranked = rank(index, matches, { sort, overlay, terms }, page * pageSize);
 
   const wanted = Math.min(ENOUGH_MATCHES, pageSize) - total;
   const needsSimilar = terms.length > 0 && page === 1 && wanted > 0 && exactSku === undefined;
-  const context = { terms, filters: request, overlay, hasMatches, shown: ranked, wanted };
-  const similar = query && needsSimilar ? findSimilar(index, { query, ...context }) : [];
+  const similar =
+    query && needsSimilar
+      ? findSimilar(index, {
+          query,
+          terms,
+          filters: request,
+          overlay,
+          hasMatches,
+          shown: ranked,
+          wanted,
+        })
+      : [];
   return {
     slots: ranked.slice((page - 1) * pageSize),
     similar,

@@ -1,12 +1,13 @@
 import type { Overlay } from '../store/Overlay';
 import type { ProductIndex } from '../store/ProductIndex';
 import { countsAsWord, type ParsedQuery } from '../text/queryTerms';
-import { gather, keepMatches, type Matches } from './gather';
+import { gather, gatherLoosely, keepMatches, type Matches, weightOf } from './gather';
 import { hintsFor } from './hints';
 import { type Filters, narrow } from './narrow';
 import { NEAR_QUALITY, nearPartNumbers } from './nearPartNumbers';
 import { rank } from './rank';
-import { narrowedTo, type ResolvedTerm, type WordGroup } from './resolve';
+import { narrowedTo, type ResolvedTerm } from './resolve';
+import type { WordGroup } from './wordGroups';
 
 const LONGEST_SHORT_TERM = 3;
 /** Lone letters, units and words such as "for" only help to order, and each costs a pass. */
@@ -46,7 +47,7 @@ function gatherSimilar(
     .filter(({ term }) => countsAsWord(term))
     .map(term => asEvidence(index, term));
   const tolerance = { missedWords: Math.floor(words.length / 2), missedWeight: 0.5 };
-  const matches = gather(index, discountUnknown(words), tolerance, hints);
+  const matches = gatherLoosely(index, discountUnknown(words), tolerance, hints);
   for (let at = 0; unseen.size > 0 && at < matches.count; at++) unseen.delete(matches.slots[at]);
   for (const slot of unseen) {
     matches.slots[matches.count] = slot;
@@ -84,8 +85,7 @@ export function findSimilar(index: ProductIndex, request: SimilarRequest): numbe
   const head = terms.find(({ term }) => term.isHead);
   if (hasMatches || !head || byRarity.length < wanted) return byRarity;
   // Or else "chalk paint" would show nothing but chalk.
-  const weight = terms.reduce((sum, term) => sum + term.weight, 0);
-  const byHead = bestWith([...hints, { ...head, weight }]);
+  const byHead = bestWith([...hints, { ...head, weight: weightOf(terms) }]);
   const leading = byRarity.slice(0, Math.ceil(wanted * BY_RARITY));
   return [...new Set([...leading, ...byHead])].slice(0, wanted);
 }

@@ -6,14 +6,10 @@ export type Order = (a: number, b: number) => number;
 
 /** Orders positions in `matches`: highest score, then name, then SKU, so that no two tie. */
 export function orderOf(index: ProductIndex, { slots, scores }: Matches): Order {
-  const { nameLeads, sortNames, skuKeys } = index;
+  const { ranks } = index.nameOrder;
   return (a, b) => {
     if (scores[a] !== scores[b]) return scores[a] > scores[b] ? -1 : 1;
-    const one = slots[a];
-    const other = slots[b];
-    if (nameLeads[one] !== nameLeads[other]) return nameLeads[one] < nameLeads[other] ? -1 : 1;
-    if (sortNames[one] !== sortNames[other]) return sortNames[one] < sortNames[other] ? -1 : 1;
-    return one === other ? 0 : skuKeys[one] < skuKeys[other] ? -1 : 1;
+    return ranks[slots[a]] - ranks[slots[b]];
   };
 }
 

@@ -3,6 +3,7 @@ import { labelWords, Place, type PlacedWord } from '../text/productWords';
 
 export interface Brand {
   name: string;
+  nameJson: string;
   bareName: string;
   words: PlacedWord[];
   productCount: number;
@@ -10,7 +11,9 @@ export interface Brand {
 
 /** The brands in use, each under a code. Code 0 is no brand. */
 export class BrandTable {
-  readonly byCode: Brand[] = [{ name: '', bareName: '', words: [], productCount: Infinity }];
+  readonly byCode: Brand[] = [
+    { name: '', nameJson: '""', bareName: '', words: [], productCount: Infinity },
+  ];
   private readonly codes = new Map<string, number>([['', 0]]);
   private readonly freeCodes: number[] = [];
 
@@ -24,7 +27,13 @@ export class BrandTable {
     if (code === undefined) {
       code = this.freeCodes.pop() ?? this.byCode.length;
       const words = labelWords(name, Place.brand);
-      this.byCode[code] = { name, bareName: bareText(name), words, productCount: 0 };
+      this.byCode[code] = {
+        name,
+        nameJson: JSON.stringify(name),
+        bareName: bareText(name),
+        words,
+        productCount: 0,
+      };
       this.codes.set(name, code);
     }
     this.byCode[code].productCount++;

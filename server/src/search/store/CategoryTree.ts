@@ -1,7 +1,7 @@
 import { type Category } from '@b2b/domain';
 import { meaningOf } from '../text/meaning';
 import { labelWords, Place, type PlacedWord } from '../text/productWords';
-import { sortNameOf } from './nameOrder';
+import { sortNameOf } from './NameOrder';
 
 export interface CategoryNode extends Category {
   /** Its number in the index, which it keeps for good. */
@@ -20,6 +20,8 @@ const pathText = (node: CategoryNode | undefined): string | undefined =>
 export class CategoryTree {
   /** By code. Code 0 stands for no category. */
   nodes: (CategoryNode | undefined)[] = [undefined];
+  /** By code. */
+  readonly idsJson = ['null'];
   /** Each category's code and then its parent's, children first: the order in which counts add up. */
   upwardLinks = new Int32Array(0);
   /** By the parent's code: its children's codes, in the order of their names. */
@@ -95,6 +97,7 @@ export class CategoryTree {
   private codeOf(id: string): number {
     const code = this.codes.get(id) ?? this.codes.size + 1;
     this.codes.set(id, code);
+    this.idsJson[code] = JSON.stringify(id);
     return code;
   }
 }

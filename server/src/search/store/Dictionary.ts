@@ -2,6 +2,7 @@ import { meaningOf } from '../text/meaning';
 import { KEY_MARK } from '../text/units';
 import { GramTable } from './GramTable';
 import { IntLists, withRoom } from './IntLists';
+import { WordNumbers } from './WordNumbers';
 
 const LONGEST_SPELLING = 40;
 const isSpelling = (text: string): boolean =>
@@ -26,7 +27,7 @@ export class Dictionary {
   readonly grams = new GramTable(this.texts);
   /** By word, up to 255: it rules a word out without fetching its text. */
   lengths = new Uint8Array(0);
-  private readonly ids = new Map<string, number>([['', 0]]);
+  private readonly numbers = new WordNumbers(this.texts);
   private readonly freeIds: number[] = [];
   private readonly byMeaning = new Map<string, number[]>();
   /** By length: the words made of letters, and beside them which letters each holds. */
@@ -34,20 +35,21 @@ export class Dictionary {
   private readonly spellingLetters = new IntLists(LONGEST_SPELLING + 1);
 
   get size(): number {
-    return this.ids.size - 1;
+    return this.numbers.size;
   }
 
-  find(text: string): number | undefined {
-    return this.ids.get(text);
+  /** 0 for a word that no product holds. */
+  find(text: string): number {
+    return this.numbers.find(text);
   }
 
   /** The number of a word, which is added if it is new. */
   enter(text: string): number {
-    const known = this.ids.get(text);
-    if (known !== undefined) return known;
+    const known = this.find(text);
+    if (known !== 0 || text === '') return known;
     const word = this.freeIds.pop() ?? this.texts.length;
     this.texts[word] = text;
-    this.ids.set(text, word);
+    this.numbers.add(word);
     this.lengths = withRoom(this.lengths, word + 1);
     this.lengths[word] = Math.min(text.length, 255);
     if (text.startsWith(KEY_MARK)) return word;
@@ -75,7 +77,7 @@ export class Dictionary {
       const kin = this.withMeaning(meaning).filter(other => other !== word);
       if (kin.length > 0) this.byMeaning.set(meaning, kin);
       else this.byMeaning.delete(meaning);
-      this.ids.delete(this.texts[word]);
+      this.numbers.remove(word);
       this.texts[word] = '';
       this.freeIds.push(word);
     }

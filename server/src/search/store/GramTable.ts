@@ -22,15 +22,13 @@ function gramAt(text: string, at: number, length: number): number {
 }
 
 /** A word's first 1, 2 and 3 characters, and every 2 and 3 that start later in it. */
-function gramsOf(word: string): number[] {
-  const grams: number[] = [];
-  for (let length = 1; length <= Math.min(3, word.length); length++) {
-    grams.push(AT_START + gramAt(word, 0, length));
-    for (let at = 1; length > 1 && at + length <= word.length; at++) {
-      grams.push(gramAt(word, at, length));
-    }
+function forEachGram(word: string, visit: (gram: number) => void): void {
+  let lastThree = 0;
+  for (let at = 0; at < word.length; at++) {
+    lastThree = (lastThree * SYMBOLS + symbolOf(word.charCodeAt(at))) & (AT_START - 1);
+    visit(at < 3 ? AT_START + lastThree : lastThree);
+    if (at >= 2) visit(lastThree & (SYMBOLS * SYMBOLS - 1));
   }
-  return grams;
 }
 
 /** One of 32 bits for each pair of neighbours. A word that holds a text has all the text's bits. */
@@ -56,15 +54,15 @@ export class GramTable {
     const { lists } = this;
     this.pairs = withRoom(this.pairs, word + 1);
     this.pairs[word] = pairsOf(this.texts[word]);
-    for (const gram of gramsOf(this.texts[word])) {
-      const length = lists.lengths[gram];
-      const isRepeat = length > 0 && lists.values[lists.starts[gram] + length - 1] === word;
-      if (!isRepeat) lists.push(gram, word);
-    }
+    forEachGram(this.texts[word], gram => {
+      const end = lists.endOf(gram);
+      if (end < 0 || lists.values[end] !== word) lists.push(gram, word);
+    });
   }
 
   remove(words: ReadonlySet<number>): void {
-    const grams = new Set([...words].flatMap(word => gramsOf(this.texts[word])));
+    const grams = new Set<number>();
+    for (const word of words) forEachGram(this.texts[word], gram => grams.add(gram));
     const isRemoved = new Uint8Array(this.texts.length);
     for (const word of words) isRemoved[word] = 1;
     for (const gram of grams) this.lists.retain(gram, word => isRemoved[word] === 0);

@@ -4,13 +4,18 @@ type Column = Uint8Array | Int32Array | Float32Array | Float64Array;
 export function withRoom<Values extends Column>(column: Values, length: number): Values {
   if (length <= column.length) return column;
   const Kind = column.constructor as new (length: number) => Values;
-  const larger = new Kind(Math.ceil(length * 1.5));
+  // The system lends memory only once it is written, so spare room is free and copies are rare.
+  const larger = new Kind(length * 3);
   larger.set(column);
   return larger;
 }
 
-/** A list of this length lives in a block of 2 ** sizeClass values. */
-const sizeClassOf = (length: number): number => 32 - Math.clz32(length - 1);
+/** How many values the block of a list of this length has room for. */
+type Capacity = (length: number) => number;
+
+const doubling: Capacity = length => (length <= 1 ? length : 2 << (31 - Math.clz32(length - 1)));
+/** For lists that are only ever set whole. */
+export const snug: Capacity = length => (length + 3) & ~3;
 
 /**
  * Numbered lists of integers that share one typed array, so that millions of them cost the
@@ -22,9 +27,13 @@ export class IntLists {
   starts: Int32Array;
   lengths: Int32Array;
   private used = 0;
-  private readonly freeBlocks: number[][] = Array.from({ length: 32 }, () => []);
+  /** By capacity. */
+  private readonly freeBlocks = new Map<number, number[]>();
 
-  constructor(listCount = 64) {
+  constructor(
+    listCount = 64,
+    private readonly capacityOf = doubling,
+  ) {
     this.starts = new Int32Array(listCount);
     this.lengths = new Int32Array(listCount);
   }
@@ -35,17 +44,23 @@ export class IntLists {
     return this.values.subarray(this.starts[list], this.starts[list] + this.lengths[list]);
   }
 
+  /** Where the list's last value is in `values`, or -1 if it has none. */
+  endOf(list: number): number {
+    const length = list < this.lengths.length ? this.lengths[list] : 0;
+    return length > 0 ? this.starts[list] + length - 1 : -1;
+  }
+
   push(list: number, value: number): void {
     const length = list < this.lengths.length ? this.lengths[list] : 0;
-    const isFull = (length & (length - 1)) === 0;
-    if (isFull) this.resize(list, length + 1);
+    if (length === this.capacityOf(length)) this.resize(list, length + 1);
     else this.lengths[list]++;
     this.values[this.starts[list] + length] = value;
   }
 
   set(list: number, values: readonly number[]): void {
     this.resize(list, values.length);
-    this.values.set(values, this.starts[list]);
+    const start = this.starts[list];
+    for (let at = 0; at < values.length; at++) this.values[start + at] = values[at];
   }
 
   /** Keeps only the values that pass. */
@@ -66,19 +81,23 @@ export class IntLists {
     const oldStart = this.starts[list];
     const oldLength = this.lengths[list];
     this.lengths[list] = length;
-    if (sizeClassOf(length) === sizeClassOf(oldLength)) return;
-    const start = length > 0 ? this.takeBlock(sizeClassOf(length)) : 0;
+    const capacity = this.capacityOf(length);
+    const oldCapacity = this.capacityOf(oldLength);
+    if (capacity === oldCapacity) return;
+    const start = length > 0 ? this.takeBlock(capacity) : 0;
     this.starts[list] = start;
     if (oldLength === 0) return;
     this.values.copyWithin(start, oldStart, oldStart + Math.min(length, oldLength));
-    this.freeBlocks[sizeClassOf(oldLength)].push(oldStart);
+    const free = this.freeBlocks.get(oldCapacity);
+    if (free) free.push(oldStart);
+    else this.freeBlocks.set(oldCapacity, [oldStart]);
   }
 
-  private takeBlock(sizeClass: number): number {
-    const free = this.freeBlocks[sizeClass].pop();
+  private takeBlock(capacity: number): number {
+    const free = this.freeBlocks.get(capacity)?.pop();
     if (free !== undefined) return free;
     const start = this.used;
-    this.used += 1 << sizeClass;
+    this.used += capacity;
     if (this.used > this.values.length) this.values = withRoom(this.values, this.used);
     return start;
   }

@@ -1,6 +1,7 @@
-import type { Place, PlacedWord } from '../text/productWords';
+import { Place, type PlacedWord } from '../text/productWords';
 import { Dictionary } from './Dictionary';
-import { IntLists } from './IntLists';
+import { IntLists, snug } from './IntLists';
+import { Neighbours } from './Neighbours';
 
 // A slot is a product's number in the index. Postings and tokens are packed into integers.
 export const slotOfPosting = (posting: number): number => posting >> 3;
@@ -17,10 +18,11 @@ const MOST_REMEMBERED = 10_000;
 /** Which products hold each word, and which words each product holds. */
 export class WordIndex {
   readonly dictionary = new Dictionary();
-  /** By word: a posting for each time that a product holds it, in no order. */
+  /** By word: a posting for each product that holds it, and another if it is the SKU, in no order. */
   readonly postings = new IntLists();
   /** By slot: the product's words in order. */
-  readonly tokens = new IntLists();
+  readonly tokens = new IntLists(64, snug);
+  readonly neighbours = new Neighbours();
   private readonly remembered = new Map<string, unknown>();
 
   /** Keeps a look-up until the next write: each keystroke repeats the words typed before it. */
@@ -32,6 +34,25 @@ export class WordIndex {
       this.remembered.set(key, found);
     }
     return found;
+  }
+
+  postingCount(words: ArrayLike<number>): number {
+    const { lengths } = this.postings;
+    let count = 0;
+    for (let at = 0; at < words.length; at++) count += lengths[words[at]];
+    return count;
+  }
+
+  /** The products that have one of these words as their whole SKU. */
+  slotsWithSkus(words: ArrayLike<number>): number[] {
+    const { values, starts, lengths } = this.postings;
+    const slots: number[] = [];
+    for (let each = 0; each < words.length; each++) {
+      for (let at = starts[words[each]], end = at + lengths[words[each]]; at < end; at++) {
+        if (placeOfPosting(values[at]) === Place.sku) slots.push(slotOfPosting(values[at]));
+      }
+    }
+    return slots;
   }
 
   tokenise(words: readonly PlacedWord[]): number[] {
@@ -47,12 +68,25 @@ export class WordIndex {
     const formerWords = this.clear(changed.map(([slot]) => slot));
     for (const [slot, tokens] of changed) {
       this.tokens.set(slot, tokens);
+      let previous = 0;
       for (const token of tokens) {
         const word = wordOfToken(token);
-        if (word !== 0) this.postings.push(word, (slot << 3) | placeOfToken(token));
+        if (word !== 0) this.post(word, slot, placeOfToken(token));
+        if (!isAtomToken(token)) continue;
+        if (previous !== 0) this.neighbours.add(previous, word);
+        previous = word;
       }
     }
     this.dictionary.remove(new Set(formerWords.filter(word => this.postings.lengths[word] === 0)));
+  }
+
+  private post(word: number, slot: number, place: number): void {
+    const { postings } = this;
+    const posting = (slot << 3) | place;
+    const end = postings.endOf(word);
+    const isRepeat = end >= 0 && slotOfPosting(postings.values[end]) === slot;
+    if (!isRepeat || place === Place.sku) postings.push(word, posting);
+    else if (posting < postings.values[end]) postings.values[end] = posting;
   }
 
   private holds(slot: number, tokens: readonly number[]): boolean {

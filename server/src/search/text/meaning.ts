@@ -42,21 +42,8 @@ const variants = [
   'pc pcs',
 ];
 
-const MOST_KEPT_STEMS = 50_000;
-/** The stemmer runs a dozen patterns, and names and queries repeat their words. */
-const stems = new Map<string, string>();
-
-function stemOf(word: string): string {
-  // A short word's last "s" is seldom a plural: "gas", "abs", "ups".
-  if (word.length <= 3) return word;
-  let stem = stems.get(word);
-  if (stem === undefined) {
-    if (stems.size === MOST_KEPT_STEMS) stems.clear();
-    stem = stemmer(word);
-    stems.set(word, stem);
-  }
-  return stem;
-}
+/** A short word's last "s" is seldom a plural: "gas", "abs", "ups". */
+const stemOf = (word: string): string => (word.length <= 3 ? word : stemmer(word));
 
 const stemOfVariant = new Map(
   variants.flatMap(line => {
@@ -79,13 +66,24 @@ const spelledNumbers = new Map([
 /** The value of "six" or "half". */
 export const spelledValueOf = (word: string): number | undefined => spelledNumbers.get(word);
 
+const MOST_KEPT_MEANINGS = 50_000;
+/** The stemmer runs a dozen patterns, and names and queries repeat their words. */
+const meanings = new Map<string, string>();
+
+function meaningOfLetters(word: string): string {
+  let meaning = meanings.get(word);
+  if (meaning === undefined) {
+    if (meanings.size === MOST_KEPT_MEANINGS) meanings.clear();
+    const stem = numberWords.includes(word) ? String(spelledValueOf(word)) : stemOf(word);
+    meaning = stemOfVariant.get(stem) ?? stem;
+    meanings.set(word, meaning);
+  }
+  return meaning;
+}
+
 /** What a word has in common with its plural and its other spellings, if it can have any. */
 export function meaningOf(word: string): string | undefined {
-  if (/^[a-z]{2,30}$/.test(word)) {
-    if (numberWords.includes(word)) return String(numberWords.indexOf(word) + 1);
-    const stem = stemOf(word);
-    return stemOfVariant.get(stem) ?? stem;
-  }
+  if (/^[a-z]{2,30}$/.test(word)) return meaningOfLetters(word);
   return /^(?:[1-9]\d?|\d+\.\d+|(?:\d+-)?\d+\/\d+)$/.test(word) ? String(valueOf(word)) : undefined;
 }
 

@@ -3,19 +3,19 @@ import { type Atom, type Chunk, isSpelled, joinedText, readChunks } from './atom
 import { detailWords, fillerWords } from './meaning';
 import { measureKey, pairKey } from './units';
 
-/** Where in a product a word stands. It fits three bits. */
+/** Where in a product a word stands. It fits three bits, and up to `fragment` the better comes first. */
 export const Place = {
   /** The noun that says what the product is, confirmed by its category. */
   kind: 0,
   /** The last word of a phrase in the name: "ladder" in "Step ladder 2 m". */
   head: 1,
   name: 2,
+  brand: 3,
   /** After "for" or "with". */
-  detail: 3,
+  detail: 4,
+  category: 5,
   /** A piece of a part number. */
-  fragment: 4,
-  brand: 5,
-  category: 6,
+  fragment: 6,
   /** The whole SKU, without separators. */
   sku: 7,
 } as const;

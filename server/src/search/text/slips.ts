@@ -5,12 +5,18 @@ function differsInOnePlace(one: string, other: string): boolean {
   if (Math.abs(one.length - other.length) > 1 || one === other) return false;
   let start = 0;
   while (one.charCodeAt(start) === other.charCodeAt(start)) start++;
-  const rest = one.slice(start + 1);
-  const otherRest = other.slice(start + 1);
-  if (one.length > other.length) return rest === other.slice(start);
-  if (one.length < other.length) return otherRest === one.slice(start);
-  const isSwap = one[start] === otherRest[0] && other[start] === rest[0];
-  return isSwap ? rest.slice(1) === otherRest.slice(1) : rest === otherRest;
+  let [end, otherEnd] = [one.length, other.length];
+  while (
+    end > start &&
+    otherEnd > start &&
+    one.charCodeAt(end - 1) === other.charCodeAt(otherEnd - 1)
+  ) {
+    end--;
+    otherEnd--;
+  }
+  if (Math.max(end, otherEnd) === start + 1) return true;
+  const areTwo = end === start + 2 && otherEnd === end;
+  return areTwo && one[start] === other[start + 1] && other[start] === one[start + 1];
 }
 
 /** A slip is a character left out, added, mistyped or swapped with its neighbour. */
