@@ -26,7 +26,8 @@ interface Tolerance {
 
 /** Reading one product's words costs about as much as this many postings. */
 const POSTINGS_PER_PRODUCT = 60;
-const POSTINGS_PER_WORD = 1;
+/** And finding a word's postings this many more than marking the word. */
+const POSTINGS_PER_WORD = 2;
 
 const slotScratch = new Scratch(new Int32Array(0));
 const scoreScratch = new Scratch(new Float64Array(0));
@@ -38,18 +39,23 @@ function noMatches({ size }: ProductIndex): Matches {
   return { count: 0, slots: slotScratch.sized(size), scores: scoreScratch.sized(size) };
 }
 
+/** Without scores: ranking them sets those. */
 export function allProducts(index: ProductIndex): Matches {
   const { slots, scores } = noMatches(index);
   for (let slot = 0; slot < index.size; slot++) slots[slot] = slot;
-  return { count: index.size, slots, scores: scores.fill(0, 0, index.size) };
+  return { count: index.size, slots, scores };
 }
 
 function gradeTerm({ words }: ProductIndex, term: ResolvedTerm, field: Field): void {
   const wordCount = term.groups.reduce((sum, group) => sum + group.words.length, 0);
-  const tokenCost = field.count * POSTINGS_PER_PRODUCT + wordCount * POSTINGS_PER_WORD;
-  const readsTokens = !field.isOpen && tokenCost < term.cost;
-  const anywhere = term.groups.filter(group => group.match !== 'partOfSku');
-  if (readsTokens) gradeByTokens(words, anywhere, field);
+  const postingCost = term.cost + wordCount * POSTINGS_PER_WORD;
+  const readsTokens = !field.isOpen && field.count * POSTINGS_PER_PRODUCT < postingCost;
+  if (readsTokens)
+    gradeByTokens(
+      words,
+      term.groups.filter(group => group.match !== 'partOfSku'),
+      field,
+    );
   for (const group of term.groups) {
     if (!readsTokens || group.match === 'partOfSku') gradeByPostings(words, group, field);
   }
@@ -119,7 +125,7 @@ function addGrades({ grades, slots, count }: Field, scores: Float64Array, weight
 
 /** In slot order, every later pass reads its columns from start to end, which is much quicker. */
 function sortIfLarge({ grades, slots, count }: Field): void {
-  if (count < grades.length / 10) return;
+  if (count < grades.length / 16) return;
   for (let slot = 0, at = 0; at < count; slot++) {
     slots[at] = slot;
     // Adds 1 unless the grade is 0, without a branch to mispredict.

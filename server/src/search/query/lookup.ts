@@ -1,5 +1,4 @@
 import { limits, type LineReading, type PastedLine } from '@b2b/domain';
-import { Flag } from '../store/flags';
 import { NO_OVERLAY } from '../store/Overlay';
 import type { ProductIndex } from '../store/ProductIndex';
 import { search } from './search';
@@ -24,7 +23,7 @@ function suggestionsFor(index: ProductIndex, sku: string): number[] {
 
 /** A line gets a product only if, of all the ways to read it, exactly one names exactly one SKU. */
 export function resolveLine(index: ProductIndex, { text, readings }: PastedLine): ResolvedLine {
-  const isSold = (slot: number): boolean => (index.flags[slot] & Flag.archived) === 0;
+  const isSold = (slot: number): boolean => !index.isArchived(slot);
   const found = readings.map((reading, at) => {
     const { alike, exact } = index.findSku(reading.sku);
     // Without its separators, "AB-10 5" would name AB-105: only the likeliest reading may drop them.

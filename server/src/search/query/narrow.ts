@@ -1,4 +1,4 @@
-import { Flag } from '../store/flags';
+import { brandAt, categoryAt, Flag, flagsAt } from '../store/traits';
 import type { Overlay } from '../store/Overlay';
 import type { ProductIndex } from '../store/ProductIndex';
 import type { Matches } from './gather';
@@ -39,7 +39,7 @@ export function narrow(
   filters: Filters,
   overlay: Overlay,
 ): Tallies {
-  const { flags, brandCodes, categoryCodes } = index;
+  const { traits } = index;
   const { count, slots, scores } = matches;
   const brands = brandScratch.sized(index.brands.byCode.length).fill(0);
   const categories = categoryScratch.sized(index.categories.nodes.length).fill(0);
@@ -52,20 +52,23 @@ export function narrow(
     (filters.bought ? Flag.bought : 0);
   const judged = needed | (filters.includeArchived ? 0 : Flag.archived);
   const own = overlay.flags;
+  const ownEnd = needed & ~Flag.inStock ? own.length : 0;
   let kept = 0;
   for (let at = 0; at < count; at++) {
     const slot = slots[at];
-    if (((flags[slot] | (slot < own.length ? own[slot] : 0)) & judged) !== needed) continue;
-    const brand = brandCodes[slot];
-    const category = categoryCodes[slot];
+    if (((flagsAt(traits, slot) | (slot < ownEnd ? own[slot] : 0)) & judged) !== needed) continue;
+    const brand = brandAt(traits, slot);
+    const category = categoryAt(traits, slot);
     const passesBrand = isChosenBrand === null || isChosenBrand[brand] === 1;
     const passesCategory = isInCategory === null || isInCategory[category] === 1;
     if (passesCategory) brands[brand]++;
     if (passesBrand) categories[category]++;
-    if (passesBrand && passesCategory) {
+    if (!passesBrand || !passesCategory) continue;
+    if (kept < at) {
       slots[kept] = slot;
-      scores[kept++] = scores[at];
+      scores[kept] = scores[at];
     }
+    kept++;
   }
   matches.count = kept;
   return { brands, categories };

@@ -1,5 +1,5 @@
 import { type ProductSort, skuKeyOf } from '@b2b/domain';
-import { ALL_FLAGS, Flag } from '../store/flags';
+import { ALL_FLAGS, Flag, flagsAt, nameLengthAt } from '../store/traits';
 import type { Overlay } from '../store/Overlay';
 import type { ProductIndex, SkuMatches } from '../store/ProductIndex';
 import type { ParsedQuery } from '../text/queryTerms';
@@ -66,7 +66,7 @@ export interface Ranking {
 
 function scoreForSort(index: ProductIndex, matches: Matches, ranking: Ranking): void {
   const { count, slots, scores } = matches;
-  const { flags, listPrices, nameLengths } = index;
+  const { traits, listPrices } = index;
   const { ranks } = index.nameOrder;
   const { sort, terms, overlay } = ranking;
   const own = overlay.flags;
@@ -76,9 +76,9 @@ function scoreForSort(index: ProductIndex, matches: Matches, ranking: Ranking): 
     const isBrowsing = terms.length === 0;
     for (let at = 0; at < count; at++) {
       const slot = slots[at];
-      const preferred = preference[flags[slot] | (slot < own.length ? own[slot] : 0)];
+      const preferred = preference[flagsAt(traits, slot) | (slot < own.length ? own[slot] : 0)];
       if (isBrowsing) scores[at] = preferred * ABOVE_ANY_RANK - ranks[slot];
-      else scores[at] += preferred - lengthPenalty[nameLengths[slot]];
+      else scores[at] += preferred - lengthPenalty[nameLengthAt(traits, slot)];
     }
   } else {
     const direction = sort === 'price' ? -1 : 1;

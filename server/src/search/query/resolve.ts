@@ -62,7 +62,7 @@ export function resolveTerm({ words, size }: ProductIndex, term: Term): Resolved
   const lookups = term.readings.map(reading => lookUp(words, reading));
   if (term.kind === 'word') {
     const split = (): Lookup => lookupOf(words, [], splitPhrases(words, term.text));
-    lookups.unshift(words.remember(`split ${term.text}`, split));
+    lookups.push(words.remember(`split ${term.text}`, split));
   }
   const groups: WordGroup[] = [];
   const phrases: Phrase[] = [];

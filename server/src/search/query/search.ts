@@ -1,5 +1,4 @@
 import type { ProductSort } from '@b2b/domain';
-import { Flag } from '../store/flags';
 import type { Overlay } from '../store/Overlay';
 import { NO_SKUS, type ProductIndex, type SkuMatches } from '../store/ProductIndex';
 import { type ParsedQuery, parseQuery } from '../text/queryTerms';
@@ -88,8 +87,7 @@ export function search(
   overlay: Overlay,
 ): SearchResult {
   const { q, sort, page, pageSize } = request;
-  const isVisible: IsVisible = slot =>
-    request.includeArchived || (index.flags[slot] & Flag.archived) === 0;
+  const isVisible: IsVisible = slot => request.includeArchived || !index.isArchived(slot);
   const { query, terms, matches, skus, exactSku } = findCorrected(index, q, isVisible);
   const hasMatches = hasVisible(matches, isVisible);
   const facets = facetsOf(index, narrow(index, matches, request, overlay), request);

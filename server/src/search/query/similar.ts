@@ -38,12 +38,15 @@ function gatherSimilar(
   near: WordGroup[][],
   hints: ResolvedTerm[],
 ): Matches {
-  const groups = [...new Set(near.flat())];
+  const groups = [...new Set(([] as WordGroup[]).concat(...near))];
   const nearOnly = gather(index, groups.length > 0 ? [{ ...terms[0], groups, phrases: [] }] : []);
   if (terms.length === 1) return nearOnly;
-  const unseen = new Set(nearOnly.slots.subarray(0, nearOnly.count));
+  const unseen = new Set<number>();
+  for (let at = 0; at < nearOnly.count; at++) unseen.add(nearOnly.slots[at]);
   const words = terms
-    .map((term, at) => ({ ...term, groups: [...term.groups, ...near[at]] }))
+    .map((term, at) =>
+      near[at].length > 0 ? { ...term, groups: term.groups.concat(near[at]) } : term,
+    )
     .filter(({ term }) => countsAsWord(term))
     .map(term => asEvidence(index, term));
   const tolerance = { missedWords: Math.floor(words.length / 2), missedWeight: 0.5 };

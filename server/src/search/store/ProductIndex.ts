@@ -3,9 +3,9 @@ import { meaningOf } from '../text/meaning';
 import { nameWords, skuWordOf, skuWords } from '../text/productWords';
 import { BrandTable } from './BrandTable';
 import { CategoryTree } from './CategoryTree';
-import { Flag, stockFlags } from './flags';
 import { withRoom } from './IntLists';
 import { NameOrder } from './NameOrder';
+import { brandAt, categoryAt, Flag, flagsAt, stockFlags, writeFlags, writeTraits } from './traits';
 import { WordIndex } from './WordIndex';
 
 export interface IndexedProduct {
@@ -41,12 +41,8 @@ export class ProductIndex {
   readonly nameOrder = new NameOrder();
   readonly seqs: number[] = [];
   readonly cards: string[] = [];
-  /** In typed words, up to 255. */
-  nameLengths = new Uint8Array(0);
+  traits = new Int32Array(0);
   listPrices = new Float64Array(0);
-  brandCodes = new Int32Array(0);
-  categoryCodes = new Int32Array(0);
-  flags = new Uint8Array(0);
   /** By `seq`: the slot plus one. */
   private slots = new Int32Array(0);
 
@@ -56,7 +52,8 @@ export class ProductIndex {
 
   /** Adds or replaces products. Their categories must be in the tree already. */
   upsert(products: readonly IndexedProduct[]): void {
-    this.makeRoom(this.size + products.length);
+    this.traits = withRoom(this.traits, 2 * (this.size + products.length));
+    this.listPrices = withRoom(this.listPrices, this.size + products.length);
     const batch = new Map<number, number[]>();
     const labels: LabelTokens = new Map();
     for (const product of new Map(products.map(each => [each.seq, each])).values()) {
@@ -64,8 +61,7 @@ export class ProductIndex {
       this.slots = withRoom(this.slots, product.seq + 1);
       this.slots[product.seq] = slot + 1;
       this.seqs[slot] = product.seq;
-      this.writeColumns(slot, product);
-      batch.set(slot, this.tokenise(slot, product, labels));
+      batch.set(slot, this.write(slot, product, labels));
     }
     this.words.write(batch);
   }
@@ -74,17 +70,21 @@ export class ProductIndex {
     return seq < this.slots.length && this.slots[seq] > 0 ? this.slots[seq] - 1 : undefined;
   }
 
+  isArchived(slot: number): boolean {
+    return (flagsAt(this.traits, slot) & Flag.archived) !== 0;
+  }
+
   setStockState(seq: number, state: StockState): void {
     const slot = this.slotOf(seq);
     if (slot === undefined) return;
-    this.flags[slot] = (this.flags[slot] & Flag.archived) | stockFlags[state];
+    writeFlags(this.traits, slot, (flagsAt(this.traits, slot) & Flag.archived) | stockFlags[state]);
   }
 
   /** Takes the whole tree, and returns the products that must be upserted for their new path. */
   replaceCategories(categories: readonly Category[]): number[] {
     const changed = new Set(this.categories.replace(categories));
     if (changed.size === 0) return [];
-    return this.seqs.filter((_, slot) => changed.has(this.categoryCodes[slot]));
+    return this.seqs.filter((_, slot) => changed.has(categoryAt(this.traits, slot)));
   }
 
   findSku(sku: string): SkuMatches {
@@ -95,38 +95,32 @@ export class ProductIndex {
     return { alike, exact: alike.find(slot => this.nameOrder.skuKeyAt(slot) === key) };
   }
 
-  private writeColumns(slot: number, product: IndexedProduct): void {
+  /** Writes the product's columns, and returns its tokens. */
+  private write(slot: number, product: IndexedProduct, labels: LabelTokens): number[] {
     const brandCode = this.brands.take(product.brand);
-    this.brands.release(this.brandCodes[slot]);
-    this.brandCodes[slot] = brandCode;
-    this.categoryCodes[slot] = this.categories.find(product.categoryId)?.code ?? 0;
+    this.brands.release(brandAt(this.traits, slot));
+    const category = this.categories.find(product.categoryId);
+    const isKind = (word: string): boolean =>
+      category?.meanings.has(meaningOf(word) ?? word) ?? false;
+    const { words, length: nameLength } = nameWords(product.name, isKind);
+    const flags = stockFlags[product.stockState] | (product.archived ? Flag.archived : 0);
+    writeTraits(this.traits, slot, {
+      flags,
+      brandCode,
+      categoryCode: category?.code ?? 0,
+      nameLength,
+    });
     this.nameOrder.set(slot, product.name, skuKeyOf(product.sku));
     this.cards[slot] = product.card;
     this.listPrices[slot] = product.listPrice;
-    this.flags[slot] = stockFlags[product.stockState] | (product.archived ? Flag.archived : 0);
-  }
 
-  private tokenise(slot: number, product: IndexedProduct, labels: LabelTokens): number[] {
-    const category = this.categories.nodes[this.categoryCodes[slot]];
-    const isKind = (word: string): boolean =>
-      category?.meanings.has(meaningOf(word) ?? word) ?? false;
-    const { words, length } = nameWords(product.name, isKind);
-    this.nameLengths[slot] = Math.min(length, 255);
     const tokens = this.words.tokenise(words);
-    for (const label of [this.brands.byCode[this.brandCodes[slot]], ...(category?.path ?? [])]) {
+    for (const label of [this.brands.byCode[brandCode], ...(category?.path ?? [])]) {
       let known = labels.get(label);
       if (!known) labels.set(label, (known = this.words.tokenise(label.words)));
       for (const token of known) tokens.push(token);
     }
     for (const token of this.words.tokenise(skuWords(product.sku))) tokens.push(token);
     return tokens;
-  }
-
-  private makeRoom(size: number): void {
-    this.nameLengths = withRoom(this.nameLengths, size);
-    this.listPrices = withRoom(this.listPrices, size);
-    this.brandCodes = withRoom(this.brandCodes, size);
-    this.categoryCodes = withRoom(this.categoryCodes, size);
-    this.flags = withRoom(this.flags, size);
   }
 }

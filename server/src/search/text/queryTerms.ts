@@ -186,8 +186,12 @@ export function parseQuery(typed: string): ParsedQuery {
   // Commas and semicolons part words, unless they stand inside a number.
   const chunks = readChunks(foldText(counted).replace(/;|,(?!\d)|(?<!\d),/g, ' '));
   const byAtom: TermsByAtom = new Map();
-  const terms = chunks.flatMap(chunk => termsOfChunk(chunk, byAtom)).slice(0, MAX_TERMS);
-  const atoms = chunks.flatMap(chunk => chunk.atoms);
+  const terms: Term[] = [];
+  const atoms: Atom[] = [];
+  for (const chunk of chunks) {
+    for (const term of termsOfChunk(chunk, byAtom)) if (terms.length < MAX_TERMS) terms.push(term);
+    for (const atom of chunk.atoms) atoms.push(atom);
+  }
   addSizeReadings(atoms, byAtom);
   addJoinedReadings(terms);
   markHead(terms);
