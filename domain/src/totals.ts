@@ -13,12 +13,15 @@ export function lineTotalOf(qty: number, unitPrice: Money): Money {
 
 /** VAT is summed over the rounded lines and rounded once, as EN 16931 invoices do. */
 export function totalsOf(lines: readonly { lineTotal: Money; vatRate: Rate }[]): Totals {
+  const sumsByRate = new Map<Rate, Big>();
+  for (const { lineTotal, vatRate } of lines) {
+    sumsByRate.set(vatRate, sumsByRate.get(vatRate)?.plus(lineTotal) ?? new Big(lineTotal));
+  }
   let subtotal = new Big(0);
   let exactVat = new Big(0);
-  for (const line of lines) {
-    const amount = new Big(line.lineTotal);
-    subtotal = subtotal.plus(amount);
-    exactVat = exactVat.plus(amount.times(line.vatRate));
+  for (const [vatRate, sum] of sumsByRate) {
+    subtotal = subtotal.plus(sum);
+    exactVat = exactVat.plus(sum.times(vatRate));
   }
   const vat = roundToCents(exactVat);
   return { subtotal: roundToCents(subtotal), vat, total: roundToCents(subtotal.plus(vat)) };

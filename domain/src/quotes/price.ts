@@ -1,5 +1,5 @@
 import type { QuoteFigures, QuoteLine } from '../api/comparison';
-import { type Money, type Rate, subtractMoney, sumMoney } from '../money';
+import { type Money, subtractMoney, sumMoney } from '../money';
 import { lineTotalOf, totalsOf } from '../totals';
 import type { AskedLine, OfferedLine } from './offer';
 
@@ -16,20 +16,6 @@ function sumOfKnown(amounts: readonly (Money | null)[]): Money {
   return sumMoney(amounts.filter(amount => amount !== null));
 }
 
-/** Adding up each rate's lines first gives the same VAT for one multiplication a rate. */
-function sumsByRate(
-  asked: readonly AskedLine[],
-  lines: readonly QuoteLine[],
-): { lineTotal: Money; vatRate: Rate }[] {
-  const linesAt = new Map<Rate, QuoteLine[]>();
-  for (const line of lines) {
-    const vatRate = line.vatRate ?? asked[line.rfqLineIndex].vatRate;
-    if (!linesAt.has(vatRate)) linesAt.set(vatRate, []);
-    linesAt.get(vatRate)?.push(line);
-  }
-  return [...linesAt].map(([vatRate, group]) => ({ vatRate, lineTotal: sumOfLines(group) }));
-}
-
 /**
  * Gives the function that works out a quote's own figures, before any is marked `best`.
  * It is also the running total of the quote form.
@@ -44,7 +30,12 @@ export function offerPricer(
       const lineTotal = lineTotalOf(asked[rfqLineIndex].qty, unitPrice);
       return { rfqLineIndex, unitPrice, vatRate, lineTotal, best: false };
     });
-    const { subtotal, vat, total } = totalsOf(sumsByRate(asked, lines));
+    const { subtotal, vat, total } = totalsOf(
+      lines.map(({ rfqLineIndex, lineTotal, vatRate }) => ({
+        lineTotal,
+        vatRate: vatRate ?? asked[rfqLineIndex].vatRate,
+      })),
+    );
     const complete = lines.length === asked.length;
     const withoutOwnPrice = lines.filter(line => ownTotals[line.rfqLineIndex] === null);
     const savingLines = lines.length - withoutOwnPrice.length;

@@ -65,7 +65,7 @@ export async function lockAsManager(
   caller: Caller,
   companyId: string,
 ): Promise<void> {
-  await tx.lock('companies', [caller.companyId, companyId]);
+  tx.lock('companies', [caller.companyId, companyId]);
   const { active, role } = await readMember(tx, caller.id);
   if (!active || role !== caller.role) throw new Refusal('forbidden');
 }

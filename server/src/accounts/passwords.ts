@@ -36,7 +36,7 @@ function identify(
 
 /** Holds the member: a reset or a deactivation may have landed while their password was checked. */
 async function isStillValid(tx: Transaction, { id, passwordHash }: Identity): Promise<boolean> {
-  await tx.lock('members', [id]);
+  tx.lock('members', [id]);
   const current = await tx.query
     .selectFrom('members')
     .select(['passwordHash', 'active'])

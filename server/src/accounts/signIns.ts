@@ -44,7 +44,7 @@ function findSignIn({ query }: Queryable, refreshToken: string): Promise<SignIn 
 async function lockSignIn(tx: Transaction, refreshToken: string): Promise<SignIn | undefined> {
   const signIn = await findSignIn(tx, refreshToken);
   if (!signIn) return undefined;
-  await tx.lock('members', [signIn.memberId]);
+  tx.lock('members', [signIn.memberId]);
   return findSignIn(tx, refreshToken);
 }
 

@@ -1,41 +1,45 @@
-import { type Cart, limits, quantityProblem } from '@b2b/domain';
+import { type Cart, type CartLine, limits, quantityProblem } from '@b2b/domain';
+import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../accounts/caller';
 import { prepared } from '../database/prepared';
 import type { Queryable, Transaction } from '../database/types';
 import { found, invalidField, Refusal } from '../http/refusal';
 import { readCart } from './readCart';
 
-interface LineKey {
-  memberId: string;
+export interface WantedLine {
   productId: string;
+  qty: number;
 }
 
-const selectOffer = prepared(({ query }, args: LineKey) =>
-  query
-    .selectFrom('products')
-    .leftJoin('cartLines', join =>
-      join
-        .onRef('productId', '=', 'products.id')
-        .on('memberId', '=', args.memberId)
-        .on('quoteId', 'is', null),
-    )
-    .select(['sku', 'packSize', 'archived', 'qty as qtyInCart'])
-    .where('products.id', '=', args.productId),
-);
+type LineWrite = (db: Queryable, args: WantedLine & { memberId: string }) => Promise<unknown>;
 
-const upsertLine = prepared(({ query }, args: LineKey & { qty: number }) =>
-  query
-    .insertInto('cartLines')
-    .values({ memberId: args.memberId, productId: args.productId, qty: args.qty })
-    .onConflict(clash =>
-      clash
-        .columns(['memberId', 'productId'])
-        .where('quoteId', 'is', null)
-        .doUpdateSet({ qty: args.qty }),
-    ),
-);
+/** Writes nothing for a product that does not exist. */
+function lineUpsert(qtyIfThere: RawBuilder<number>): LineWrite {
+  return prepared(({ query }, args) =>
+    query
+      .insertInto('cartLines')
+      .columns(['memberId', 'productId', 'qty'])
+      .expression(
+        query
+          .selectFrom('products')
+          .select(({ val }) => [val(args.memberId).as('memberId'), 'id', val(args.qty).as('qty')])
+          .where('id', '=', args.productId),
+      )
+      .onConflict(clash =>
+        clash
+          .columns(['memberId', 'productId'])
+          .where('quoteId', 'is', null)
+          .doUpdateSet({ qty: qtyIfThere }),
+      ),
+  );
+}
 
-const deleteLine = prepared(({ query }, args: LineKey) =>
+const lineWrites = {
+  set: lineUpsert(sql`excluded.qty`),
+  add: lineUpsert(sql`"cartLines".qty + excluded.qty`),
+};
+
+const deleteLine = prepared(({ query }, args: { memberId: string; productId: string }) =>
   query
     .deleteFrom('cartLines')
     .where('memberId', '=', args.memberId)
@@ -43,37 +47,58 @@ const deleteLine = prepared(({ query }, args: LineKey) =>
     .where('quoteId', 'is', null),
 );
 
-type Offer = Awaited<ReturnType<typeof selectOffer>>[number];
-
-/** How a product can be ordered today, and how much of it this member's cart holds unlocked. */
-export async function readOffer(db: Queryable, key: LineKey): Promise<Offer> {
-  return found((await selectOffer(db, key))[0]);
-}
-
-/** Sets an unlocked line to the quantity that `qtyFor` picks. `field` names it in a refusal. */
-export async function writeLine(
-  tx: Transaction,
-  key: LineKey,
-  qtyFor: (offer: Offer) => number,
-  field = 'qty',
-): Promise<void> {
-  const offer = await readOffer(tx, key);
-  if (offer.archived) throw new Refusal('product_archived', { sku: offer.sku });
-  const qty = qtyFor(offer);
-  const problem = quantityProblem(qty, offer.packSize);
+/** Refuses a line that cannot be ordered as it is. `field` names its quantity. */
+export function checkLine({ sku, qty, packSize, archived }: CartLine, field: string): void {
+  if (archived) throw new Refusal('product_archived', { sku });
+  const problem = quantityProblem(qty, packSize);
   if (problem) throw invalidField(field, problem);
-  await upsertLine(tx, { ...key, qty });
 }
 
-export async function removeLine(tx: Transaction, key: LineKey): Promise<void> {
-  await deleteLine(tx, key);
-}
-
-/** The cart as a change has left it. Refuses, and so undoes, a change that overfills it. */
-export async function changedCart(tx: Transaction, caller: Caller): Promise<Cart> {
-  const cart = await readCart(tx, caller);
-  if (cart.lines.length > limits.cartLines) {
+/** Refuses, and so undoes, a change that has overfilled the cart. */
+export function withinLimit(cart: Cart): Cart {
+  if (cart.lines.length > limits.cartLines)
     throw new Refusal('cart_full', { limit: limits.cartLines });
-  }
   return cart;
+}
+
+/**
+ * Sets or adds to unlocked lines. They are written first and checked in the cart that results, which
+ * has to be read anyway: a refusal undoes them.
+ */
+export async function writeLines(
+  tx: Transaction,
+  caller: Caller,
+  how: keyof typeof lineWrites,
+  wanted: readonly WantedLine[],
+  fieldAt: (index: number) => string = () => 'qty',
+): Promise<Cart> {
+  for (const { productId, qty } of wanted) {
+    tx.defer(lineWrites[how](tx, { memberId: caller.id, productId, qty }));
+  }
+  const cart = await readCart(tx, caller);
+  const unlocked = new Map<string | null, CartLine>();
+  for (const line of cart.lines) if (!line.quoteId) unlocked.set(line.productId, line);
+  wanted.forEach(({ productId }, index) =>
+    checkLine(found(unlocked.get(productId)), fieldAt(index)),
+  );
+  return withinLimit(cart);
+}
+
+export function removeLine(tx: Transaction, caller: Caller, productId: string): Promise<Cart> {
+  tx.defer(deleteLine(tx, { memberId: caller.id, productId }));
+  return readCart(tx, caller);
+}
+
+export async function removeQuote(tx: Transaction, caller: Caller, quoteId: string): Promise<Cart> {
+  await tx.query
+    .deleteFrom('cartLines')
+    .where('memberId', '=', caller.id)
+    .where('quoteId', '=', quoteId)
+    .execute();
+  return readCart(tx, caller);
+}
+
+export async function dismissNotices(tx: Transaction, caller: Caller): Promise<Cart> {
+  await tx.query.deleteFrom('cartNotices').where('memberId', '=', caller.id).execute();
+  return readCart(tx, caller);
 }

@@ -3,9 +3,12 @@ import {
   type Cart,
   type CartLine,
   comparedFields,
+  type ContractTerm,
+  type Day,
   lineTotalOf,
   needsApproval,
   type QuoteReference,
+  resolvePrice,
   stockQtyOf,
   totalsOf,
 } from '@b2b/domain';
@@ -16,19 +19,40 @@ import { prepared } from '../database/prepared';
 import { idsOf } from '../database/queries';
 import type { Queryable } from '../database/types';
 import { quoteNumber, rfqNumber } from '../numbering';
-import { type PriceOf, readOwnPrices } from '../pricing/ownPrices';
 
-const selectLines = prepared(({ query }, args: { memberId: string }) =>
+/** A line has a row for each of its product's contract terms, or one without a term. */
+const selectLines = prepared(({ query }, args: { memberId: string; priceListId: string | null }) =>
   query
     .selectFrom('cartLines')
-    .leftJoin('products', 'products.id', 'productId')
-    .select(['productId', 'qty', 'quoteId', 'lockedPrice', 'lockedVatRate', 'freeText'])
+    .leftJoin('products', 'products.id', 'cartLines.productId')
+    .leftJoin('priceEntries', join =>
+      join
+        .onRef('priceEntries.productId', '=', 'cartLines.productId')
+        .on('priceListId', '=', args.priceListId),
+    )
+    .select(['cartLines.seq', 'cartLines.productId', 'qty'])
+    .select(['quoteId', 'lockedPrice', 'lockedVatRate', 'freeText'])
     .select(['sku', 'name', 'unit', 'packSize', 'listPrice', 'vatRate', 'archived'])
-    .select(['onHand', 'reserved', 'coverImageId'])
+    .select(['onHand', 'reserved', 'coverImageId', 'price', 'validFrom', 'validTo'])
     .where('memberId', '=', args.memberId)
     .orderBy('cartLines.seq'),
 );
 type LineRow = Awaited<ReturnType<typeof selectLines>>[number];
+
+interface StoredLine {
+  row: LineRow;
+  terms: ContractTerm[];
+}
+
+async function readLines(db: Queryable, { id, priceListId }: Caller): Promise<StoredLine[]> {
+  const lines: StoredLine[] = [];
+  for (const row of await selectLines(db, { memberId: id, priceListId })) {
+    const { seq, price, validFrom, validTo } = row;
+    if (lines.at(-1)?.row.seq !== seq) lines.push({ row, terms: [] });
+    if (price && validFrom) lines[lines.length - 1].terms.push({ price, validFrom, validTo });
+  }
+  return lines;
+}
 
 const selectNotices = prepared(({ query }, args: { memberId: string }) =>
   query
@@ -54,12 +78,12 @@ async function readQuotes({ query }: Queryable, quoteIds: string[]): Promise<Quo
   }));
 }
 
-function toLine(row: LineRow, backorderQty: number, priceOf: PriceOf): CartLine {
+function toLine({ row, terms }: StoredLine, backorderQty: number, today: Day): CartLine {
   const { productId, qty, quoteId, lockedPrice } = row;
   // A line is locked or has a product, so it always has one price and one rate.
   const { price, priceSource } =
     lockedPrice === null
-      ? priceOf(productId as string, row.listPrice as string)
+      ? resolvePrice(row.listPrice as string, terms, today)
       : ({ price: lockedPrice, priceSource: 'quote' } as const);
   return {
     productId,
@@ -89,21 +113,23 @@ function fingerprintOf(lines: readonly CartLine[]): string {
 }
 
 export async function readCart(db: Queryable, caller: Caller): Promise<Cart> {
-  const rows = await selectLines(db, { memberId: caller.id });
-  const priceOf = await readOwnPrices(db, caller, idsOf(rows, 'productId'));
+  const [stored, notices] = await Promise.all([
+    readLines(db, caller),
+    selectNotices(db, { memberId: caller.id }),
+  ]);
   const backorders = backordersOf(
-    rows.map(({ productId, qty, onHand, reserved }) => ({
+    stored.map(({ row: { productId, qty, onHand, reserved } }) => ({
       productId,
       qty,
       stockQty: stockQtyOf({ onHand: onHand ?? 0, reserved: reserved ?? 0 }),
     })),
   );
-  const lines = rows.map((row, index) => toLine(row, backorders[index], priceOf));
+  const lines = stored.map((line, index) => toLine(line, backorders[index], caller.today));
   const totals = totalsOf(lines);
   return {
     lines,
-    quotes: await readQuotes(db, idsOf(rows, 'quoteId')),
-    notices: await selectNotices(db, { memberId: caller.id }),
+    quotes: await readQuotes(db, idsOf(lines, 'quoteId')),
+    notices,
     ...totals,
     needsApproval: lines.length > 0 && needsApproval(caller, totals.total),
     fingerprint: fingerprintOf(lines),

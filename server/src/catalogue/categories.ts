@@ -5,8 +5,8 @@ import { fieldTaken, found, invalidField, Refusal } from '../http/refusal';
 import { heightOf, readCategories, readCategoryPath, siblingKey, treeOf } from './categoryTree';
 
 /** Held by whatever changes the tree or puts a product into it. */
-export function lockCatalogue(tx: Transaction): Promise<void> {
-  return tx.lock('installation', [1]);
+export function lockCatalogue(tx: Transaction): void {
+  tx.lock('installation', [1]);
 }
 
 async function checkPlace(
@@ -31,7 +31,7 @@ export async function createCategory(
   tx: Transaction,
   { name, parentId = null }: BodyOf<Endpoints['createCategory']>,
 ): Promise<Category> {
-  await lockCatalogue(tx);
+  lockCatalogue(tx);
   const category = { id: randomUUID(), name, parentId };
   await checkPlace(tx, category, await readCategories(tx));
   await tx.query.insertInto('categories').values(category).execute();
@@ -44,7 +44,7 @@ export async function updateCategory(
   id: string,
   change: BodyOf<Endpoints['updateCategory']>,
 ): Promise<Category> {
-  await lockCatalogue(tx);
+  lockCatalogue(tx);
   const categories = await readCategories(tx);
   const before = found(categories.find(category => category.id === id));
   const { name = before.name, parentId = before.parentId } = change;
@@ -55,7 +55,7 @@ export async function updateCategory(
 }
 
 export async function deleteCategory(tx: Transaction, id: string): Promise<void> {
-  await lockCatalogue(tx);
+  lockCatalogue(tx);
   const { query } = tx;
   const content = await query
     .selectFrom('categories')

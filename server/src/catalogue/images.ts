@@ -80,7 +80,7 @@ export async function addImage(
   productId: string,
   image: EncodedImage,
 ): Promise<void> {
-  await tx.lock('products', [productId]);
+  tx.lock('products', [productId]);
   const earlier = await listImages(tx, productId);
   if (earlier.length >= limits.imagesPerProduct) {
     throw new Refusal('too_many_images', { limit: limits.imagesPerProduct });
@@ -99,7 +99,7 @@ export async function deleteImage(
   productId: string,
   imageId: string,
 ): Promise<void> {
-  await tx.lock('products', [productId]);
+  tx.lock('products', [productId]);
   const ids = await readImageIds(tx, productId);
   if (!ids.includes(imageId)) throw new Refusal('not_found');
   await tx.query.deleteFrom('images').where('id', '=', imageId).execute();

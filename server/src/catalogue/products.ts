@@ -78,7 +78,7 @@ export function newProductRow(
 }
 
 async function lockPlace(tx: Transaction, categoryId: string | null = null): Promise<void> {
-  await lockCatalogue(tx);
+  lockCatalogue(tx);
   if (categoryId && (await readCategoryPath(tx, categoryId)).length === 0) {
     throw invalidField('categoryId', { kind: 'unknown' });
   }

@@ -6,11 +6,13 @@ import {
   sql,
 } from 'kysely';
 import pg from 'pg';
-import { StorageUnavailable, UniqueViolation } from './errors';
+import { Deferred } from './Deferred';
+import { StorageUnavailable, TransactionAborted, UniqueViolation } from './errors';
 import type { ChangeEvent, ChangeFeed } from './events';
 import { postgresLoading, postgresSnapshot } from './postgresBulk';
 import { relayEvents } from './postgresEvents';
 import { queryable } from './queryable';
+import { rowMaker } from './rowMaker';
 import type { Database, Flavour, Queryable, Run, Transaction } from './types';
 
 const postgresFlavour: Flavour = {
@@ -42,13 +44,12 @@ types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, instant => new Date(instant).
 const PASSING_FAULT = /^(08|40|53|57|58)/;
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 2;
-/** The time limit frees the rows held by a process whose machine has vanished. */
-const BEGIN = "begin; set local idle_in_transaction_session_timeout = '60s'";
 
 function translateError(error: unknown): never {
   if (!(error instanceof pg.DatabaseError) || PASSING_FAULT.test(error.code ?? '')) {
     throw new StorageUnavailable(error);
   }
+  if (error.code === '25P02') throw new TransactionAborted(error.message);
   throw error.code === '23505' ? new UniqueViolation(error.message) : error;
 }
 
@@ -62,10 +63,22 @@ const statementNames = new Map<string, string>();
 function runOn(connection: pg.Pool | pg.PoolClient): Run {
   return async <Row>(text: string, parameters: readonly unknown[], reusable = false) => {
     if (reusable && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-    const { rows, rowCount } = await connection
-      .query({ text, values: [...parameters], name: statementNames.get(text) })
+    const { rows, fields, rowCount } = await connection
+      .query({ text, values: [...parameters], name: statementNames.get(text), rowMode: 'array' })
       .catch(translateError);
-    return { rows, numAffectedRows: BigInt(rowCount ?? 0) } as QueryResult<Row>;
+    const makeRow = rowMaker(fields.map(({ name }) => name));
+    return { rows: rows.map(makeRow), numAffectedRows: BigInt(rowCount ?? 0) } as QueryResult<Row>;
+  };
+}
+
+/** Statements that are sent without a wait between them leave in one packet. */
+function batched({ connection: { stream } }: pg.PoolClient, run: Run): Run {
+  return (text, parameters, reusable) => {
+    if (stream.writableCorked === 0) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
+    return run(text, parameters, reusable);
   };
 }
 
@@ -79,13 +92,19 @@ export async function openPostgres(connectionString: string, feed: ChangeFeed): 
     keepAliveInitialDelayMillis: 5000,
   };
   const relay = await relayEvents(config, feed);
-  const pool = new pg.Pool({ ...config, max: 16 });
+  const pool = new pg.Pool({
+    ...config,
+    max: 16,
+    pipeline: true,
+    // Frees the rows held by a process whose machine has vanished.
+    idle_in_transaction_session_timeout: 60_000,
+  });
   const queryables = new WeakMap<pg.PoolClient, Queryable>();
   // A broken connection fails its query, if it has one, and the pool replaces it.
   pool.on('error', () => {});
   pool.on('connect', client => {
     client.on('error', () => {});
-    queryables.set(client, queryable(postgresFlavour, runOn(client)));
+    queryables.set(client, queryable(postgresFlavour, batched(client, runOn(client))));
   });
 
   async function transact<Result>(
@@ -93,27 +112,40 @@ export async function openPostgres(connectionString: string, feed: ChangeFeed): 
     retriesLeft: number,
   ): Promise<Result> {
     const client = await pool.connect().catch(translateError);
-    const session = queryables.get(client) as Queryable;
+    const { query, flavour, run } = queryables.get(client) as Queryable;
     const events: ChangeEvent[] = [];
-    const lock: Transaction['lock'] = async (table, ids) => {
+    const deferred = new Deferred();
+    const defer = deferred.add;
+    const lock: Transaction['lock'] = (table, ids) => {
       const text = `select 1 from "${table}" where id = any($1) order by id for no key update`;
-      if (ids.length > 0) await session.run(text, [ids], true);
+      if (ids.length > 0) defer(run(text, [ids], true));
     };
     let result: Result;
     let isCommitting = false;
     try {
-      await session.run(BEGIN, []);
-      result = await work({ ...session, lock, publish: event => void events.push(event) });
-      await relay.notify(session.run, events);
+      defer(run('begin', []));
+      result = await work({
+        query,
+        flavour,
+        run,
+        lock,
+        defer,
+        publish: event => void events.push(event),
+      });
+      defer(relay.notify(run, events));
       isCommitting = true;
-      await session.run('commit', []);
-    } catch (error) {
+      // After a failed statement, PostgreSQL takes this for a rollback.
+      defer(run('commit', []));
+      await deferred.done();
+    } catch (failure) {
+      const error = await deferred.causeOf(failure);
       await client.query('rollback').then(
         () => client.release(),
         (broken: Error) => client.release(broken),
       );
       // A commit whose answer was lost may have happened all the same.
-      if (isCommitting && events.length > 0) void feed.deliver([{ type: 'missed' }]);
+      const mayHaveCommitted = isCommitting && error instanceof StorageUnavailable;
+      if (mayHaveCommitted && events.length > 0) void feed.deliver([{ type: 'missed' }]);
       if (retriesLeft > 0 && isDeadlock(error)) return transact(work, retriesLeft - 1);
       throw error;
     }

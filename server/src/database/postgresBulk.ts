@@ -5,7 +5,8 @@ import type { Loading, Snapshot, Transaction } from './types';
 const MAY_IDLE = 'set local idle_in_transaction_session_timeout = 0';
 
 export async function postgresSnapshot(tx: Transaction): Promise<Snapshot> {
-  await tx.run(`set transaction isolation level repeatable read, read only; ${MAY_IDLE}`, []);
+  await tx.run('set transaction isolation level repeatable read, read only', []);
+  await tx.run(MAY_IDLE, []);
   return {
     ...tx,
     async *readInBatches(table, columns, size) {

@@ -29,12 +29,14 @@ export async function insertRows<Table extends keyof Tables>(
   rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
+  const inserts = [];
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     const some = rows.slice(start, start + ROWS_PER_INSERT) as Record<string, unknown>[];
     const values = [];
     for (const row of some) for (const column of columns) values.push(row[column] ?? null);
-    await tx.run(insertText(tx, table, columns, some.length), values, true);
+    inserts.push(tx.run(insertText(tx, table, columns, some.length), values, true));
   }
+  await Promise.all(inserts);
 }
 
 /** Whether a column contains the text, ignoring case. The text holds no wildcards. */

@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { Deferred } from './Deferred';
 import { StorageUnavailable } from './errors';
 import type { ChangeEvent, ChangeFeed } from './events';
 import { groupCommitWriter } from './groupCommit';
@@ -57,7 +58,7 @@ export function openSqlite(file: string, feed: ChangeFeed): Database {
   const writer = groupCommitWriter(writing);
   const reading = new Sqlite(file, { readonly: true });
   const [onWriting, onReading] = [runOn(writing), runOn(reading)];
-  const inTransaction = queryable(sqliteFlavour, whileInTransaction(writing, onWriting));
+  const { query, flavour, run } = queryable(sqliteFlavour, whileInTransaction(writing, onWriting));
   // A commit empties every other connection's cache, so reads prefer the writer's. During a write
   // they use their own, and neither wait for it nor see half of it.
   const read: Run = (text, parameters, reusable) =>
@@ -65,14 +66,24 @@ export function openSqlite(file: string, feed: ChangeFeed): Database {
 
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const events: ChangeEvent[] = [];
-    const result = await writer.write(() =>
-      work({
-        ...inTransaction,
-        // The one writer holds every row already.
-        lock: async () => {},
-        publish: event => void events.push(event),
-      }),
-    );
+    const deferred = new Deferred();
+    const result = await writer.write(async () => {
+      try {
+        const outcome = await work({
+          query,
+          flavour,
+          run,
+          // The one writer holds every row already.
+          lock: () => {},
+          defer: deferred.add,
+          publish: event => void events.push(event),
+        });
+        await deferred.done();
+        return outcome;
+      } catch (error) {
+        throw await deferred.causeOf(error);
+      }
+    });
     await feed.deliver(events);
     return result;
   }

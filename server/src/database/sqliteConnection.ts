@@ -1,11 +1,11 @@
 import Sqlite from 'better-sqlite3';
 import type { QueryResult } from 'kysely';
 import { StorageUnavailable, UniqueViolation } from './errors';
+import { type Row, rowMaker } from './rowMaker';
 import type { Run } from './types';
 
 export const JSON_TYPE = 'json_text';
 
-type Row = Record<string, unknown>;
 type Execute = (values: unknown[]) => QueryResult<Row>;
 
 const readersByDeclaredType: Partial<Record<string, (stored: unknown) => unknown>> = {
@@ -33,20 +33,18 @@ function prepare(connection: Sqlite.Database, text: string): Execute {
   if (!statement.reader) {
     return values => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) });
   }
-  const columns = statement.columns().map(({ name, type }) => ({
-    name,
-    read: readersByDeclaredType[type?.toLowerCase() ?? ''],
-  }));
+  const columns = statement.columns();
+  const makeRow = rowMaker(columns.map(({ name }) => name));
+  const readers = columns.flatMap(({ type }, at) => {
+    const read = readersByDeclaredType[type?.toLowerCase() ?? ''];
+    return read ? { at, read } : [];
+  });
   // Arrays cross from the native side much faster than objects do.
   statement.raw();
   return values => ({
     rows: statement.all(values).map(cells => {
-      const row: Row = {};
-      for (let index = 0; index < columns.length; index++) {
-        const { name, read } = columns[index];
-        row[name] = read && cells[index] !== null ? read(cells[index]) : cells[index];
-      }
-      return row;
+      for (const { at, read } of readers) if (cells[at] !== null) cells[at] = read(cells[at]);
+      return makeRow(cells);
     }),
   });
 }

@@ -34,8 +34,13 @@ export interface Queryable {
  * Parse, hash and resize beforehand, since SQLite's other writers wait meanwhile.
  */
 export interface Transaction extends Queryable {
-  /** Holds these rows until the transaction ends. */
-  lock(table: keyof Tables, ids: readonly (string | number)[]): Promise<void>;
+  /** Holds these rows from before the next statement until the transaction ends. */
+  lock(table: keyof Tables, ids: readonly (string | number)[]): void;
+  /**
+   * Goes on without waiting for a write, whose failure still undoes everything. That saves a round
+   * trip to PostgreSQL. Only for `prepared` and `insertRows`, which send their statements at once.
+   */
+  defer(write: Promise<unknown>): void;
   /** Heard once the transaction has committed, and never otherwise. */
   publish(event: ChangeEvent): void;
 }

@@ -36,14 +36,14 @@ export async function transactOnce<Reply>(
   }
   const requestHash = digest(JSON.stringify([call.request.url, call.body]));
   return call.db.transact(async tx => {
-    await tx.lock('members', [memberId]);
+    tx.lock('members', [memberId]);
     if (!key) return work(tx);
     const [earlier] = await selectEarlier(tx, { memberId, key });
     if (earlier && earlier.requestHash !== requestHash) throw new Refusal('idempotency_key_reused');
     if (earlier) return earlier.reply as Reply;
     const reply = await work(tx);
     const stored = { memberId, key, requestHash, reply: JSON.stringify(reply), createdAt: now() };
-    await insertReply(tx, stored);
+    tx.defer(insertReply(tx, stored));
     return reply;
   });
 }

@@ -72,7 +72,7 @@ async function apply(tx: Transaction, { categories, created, changed }: Changes)
 
   // Last, so that orders for these products wait as briefly as they can.
   const changedIds = changed.map(change => change.id);
-  await tx.lock('products', changedIds);
+  tx.lock('products', changedIds);
   for await (const batch of batchesOf(changed)) await saveChanges(tx, batch);
 
   const productIds = createdIds.concat(changedIds);

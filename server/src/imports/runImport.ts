@@ -15,7 +15,7 @@ export interface Plan {
 
 export interface Importer<Values> extends SheetFormat {
   /** Keeps what `plan` reads from changing until the plan is applied. */
-  lock(tx: Transaction): Promise<void>;
+  lock(tx: Transaction): void;
   plan(db: Queryable, rows: readonly Row<Values>[], problems: ProblemList): Promise<Plan>;
 }
 
@@ -47,7 +47,7 @@ export async function runImport<Values>(
     throw refusalOf(report);
   }
   return db.transact(async tx => {
-    await importer.lock(tx);
+    importer.lock(tx);
     const plan = await importer.plan(tx, rows, problems);
     if (problems.count > 0) throw refusalOf(reportOn(plan));
     await plan.apply(tx);

@@ -5,7 +5,7 @@ import { idsOf } from '../database/queries';
 import type { Transaction } from '../database/types';
 import { Refusal } from '../http/refusal';
 import { recordStep } from './history';
-import { readOrder, readOrderHead, readOrderLines } from './readOrders';
+import { readOrderHead, readOrderLines, readWholeOrder } from './readOrders';
 import { moveStock, recountBackorders } from './stock';
 
 /** The one way in which a placed order changes state. */
@@ -17,8 +17,8 @@ export async function changeOrderState(
   { trackingNo = null, reason = null }: { trackingNo?: string | null; reason?: string | null },
 ): Promise<Order> {
   const { quotes } = await readOrderHead(tx, caller, id);
-  await tx.lock('rfqs', idsOf(quotes, 'rfqId'));
-  await tx.lock('orders', [id]);
+  tx.lock('rfqs', idsOf(quotes, 'rfqId'));
+  tx.lock('orders', [id]);
   const order = await readOrderHead(tx, caller, id);
   if (!orderActionsFor(order.state, caller.role).includes(action)) {
     throw new Refusal('order_state_conflict', { state: order.state });
@@ -28,9 +28,9 @@ export async function changeOrderState(
   const approvedBy = action === 'approve' ? caller.id : order.approvedBy;
   await tx.query.updateTable('orders').set({ state, approvedBy }).where('id', '=', id).execute();
   const lines = await readOrderLines(tx, order.seq);
-  await tx.lock('products', idsOf(lines, 'productId'));
+  tx.lock('products', idsOf(lines, 'productId'));
   if (action === 'approve') await recountBackorders(tx, order.seq, lines);
   await moveStock(tx, { seq: order.seq, lines }, order.state, state);
   await recordStep(tx, order, { state, at: now(), byMember: caller.id, trackingNo, reason });
-  return readOrder(tx, caller, id);
+  return readWholeOrder(tx, { ...order, approvedBy });
 }

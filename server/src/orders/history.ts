@@ -31,7 +31,7 @@ async function linkQuotes(tx: Transaction, order: Subject, orderId: string | nul
 /** Writes an order's new state into its timeline and its quotes, and tells whoever is watching. */
 export async function recordStep(tx: Transaction, order: Subject, step: Step): Promise<void> {
   const { state, at, trackingNo } = step;
-  await insertEvent(tx, { orderSeq: order.seq, ...step });
+  tx.defer(insertEvent(tx, { orderSeq: order.seq, ...step }));
   await linkQuotes(tx, order, isLiveOrder(state) ? order.id : null);
   const owner = { companyId: order.companyId, memberId: order.placedBy };
   tx.publish({ type: 'order_state', owner, orderId: order.id, state, at, trackingNo });

@@ -1,8 +1,9 @@
-import { type BodyOf, type Cart, type Endpoints, type Order, quantityProblem } from '@b2b/domain';
+import type { BodyOf, Cart, Endpoints, Order } from '@b2b/domain';
 import type { Insertable } from 'kysely';
 import { v7 as timeOrderedId } from 'uuid';
 import { findAddress } from '../accounts/addresses';
 import type { Caller } from '../accounts/caller';
+import { checkLine } from '../cart/editCart';
 import { readCart } from '../cart/readCart';
 import { now } from '../clock';
 import { prepared } from '../database/prepared';
@@ -11,7 +12,7 @@ import type { Tables } from '../database/tables';
 import type { Transaction } from '../database/types';
 import { invalidField, Refusal } from '../http/refusal';
 import { recordStep } from './history';
-import { readOrder } from './readOrders';
+import { readWholeOrder } from './readOrders';
 import { moveStock } from './stock';
 
 const selectCartSources = prepared(({ query }, args: { memberId: string }) =>
@@ -33,22 +34,10 @@ const emptyCart = prepared(({ query }, args: { memberId: string }) =>
   query.deleteFrom('cartLines').where('memberId', '=', args.memberId),
 );
 
-/** The cart, with its quotes and its stock held still until the order is written. */
-async function lockCart(tx: Transaction, caller: Caller): Promise<Cart> {
-  const sources = await selectCartSources(tx, { memberId: caller.id });
-  await tx.lock('rfqs', idsOf(sources, 'rfqId'));
-  await tx.lock('products', idsOf(sources, 'productId'));
-  return readCart(tx, caller);
-}
-
 function checkOrderable(cart: Cart, fingerprint: string): void {
   if (cart.fingerprint !== fingerprint) throw new Refusal('cart_changed', { cart });
   if (cart.lines.length === 0) throw new Refusal('cart_empty');
-  for (const [index, { sku, qty, packSize, archived }] of cart.lines.entries()) {
-    if (archived) throw new Refusal('product_archived', { sku });
-    const problem = quantityProblem(qty, packSize);
-    if (problem) throw invalidField(`lines.${index}.qty`, problem);
-  }
+  cart.lines.forEach((line, index) => checkLine(line, `lines.${index}.qty`));
 }
 
 /** The caller's member row is already held. */
@@ -57,9 +46,14 @@ export async function placeOrder(
   caller: Caller,
   { addressId, fingerprint, poRef = null, note = null }: BodyOf<Endpoints['placeOrder']>,
 ): Promise<Order> {
-  const address = await findAddress(tx, caller, addressId);
+  const [address, sources] = await Promise.all([
+    findAddress(tx, caller, addressId),
+    selectCartSources(tx, { memberId: caller.id }),
+  ]);
   if (!address) throw invalidField('addressId', { kind: 'unknown' });
-  const cart = await lockCart(tx, caller);
+  tx.lock('rfqs', idsOf(sources, 'rfqId'));
+  tx.lock('products', idsOf(sources, 'productId'));
+  const cart = await readCart(tx, caller);
   checkOrderable(cart, fingerprint);
 
   const { lines, quotes, subtotal, vat, total } = cart;
@@ -86,10 +80,13 @@ export async function placeOrder(
     const copy = { productId, quoteId, sku, name, unit, qty, backorderQty, unitPrice, vatRate };
     return { orderSeq: seq, position, companyId, ...copy };
   });
-  await insertRows(tx, 'orderLines', rows);
-  await moveStock(tx, { seq, lines }, null, state);
+  tx.defer(insertRows(tx, 'orderLines', rows));
+  tx.defer(emptyCart(tx, { memberId: caller.id }));
   const step = { state, at, byMember: caller.id, trackingNo: null, reason: null } as const;
   await recordStep(tx, { ...identity, seq, quotes }, step);
-  await emptyCart(tx, { memberId: caller.id });
-  return readOrder(tx, caller, identity.id);
+  const [, order] = await Promise.all([
+    moveStock(tx, { seq, lines }, null, state),
+    readWholeOrder(tx, { seq, approvedBy: null, note }),
+  ]);
+  return order;
 }

@@ -86,18 +86,28 @@ export async function readOrderHead(db: Queryable, caller: Caller, id: string): 
 }
 
 export async function readOrderLines(db: Queryable, seq: number): Promise<OrderLine[]> {
-  return (await selectLines(db, { seq })).map(line => ({
-    ...line,
-    lineTotal: lineTotalOf(line.qty, line.unitPrice),
-    backorder: line.backorderQty > 0,
-  }));
+  return (await selectLines(db, { seq })).map(line =>
+    Object.assign(line, {
+      lineTotal: lineTotalOf(line.qty, line.unitPrice),
+      backorder: line.backorderQty > 0,
+    }),
+  );
+}
+
+export async function readWholeOrder(
+  db: Queryable,
+  { seq, approvedBy, note }: Pick<OrderHead, 'seq' | 'approvedBy' | 'note'>,
+): Promise<Order> {
+  const [[summary], lines, events] = await Promise.all([
+    readSummaries(db, [seq]),
+    readOrderLines(db, seq),
+    selectEvents(db, { seq }),
+  ]);
+  return { ...summary, approvedBy, note, lines, events };
 }
 
 export async function readOrder(db: Queryable, caller: Caller, id: string): Promise<Order> {
-  const { seq, approvedBy, note } = await readOrderHead(db, caller, id);
-  const [summary] = await readSummaries(db, [seq]);
-  const lines = await readOrderLines(db, seq);
-  return { ...summary, approvedBy, note, lines, events: await selectEvents(db, { seq }) };
+  return readWholeOrder(db, await readOrderHead(db, caller, id));
 }
 
 export async function listOrders(

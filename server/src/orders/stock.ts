@@ -83,7 +83,7 @@ export async function recountBackorders(tx: Transaction, seq: number, lines: Lin
     lines.map(line => ({ ...line, stockQty: stockOf.get(line.productId) ?? 0 })),
   );
   for (const [position, backorderQty] of backorders.entries()) {
-    await updateBackorder(tx, { seq, position, backorderQty });
+    tx.defer(updateBackorder(tx, { seq, position, backorderQty }));
   }
   const backorderLineCount = backorders.filter(qty => qty > 0).length;
   await tx.query.updateTable('orders').set({ backorderLineCount }).where('seq', '=', seq).execute();

@@ -8,7 +8,7 @@ import {
 import { prepared } from '../database/prepared';
 import type { Queryable } from '../database/types';
 
-export type PriceOf = (productId: string, listPrice: Money) => ResolvedPrice;
+type PriceOf = (productId: string, listPrice: Money) => ResolvedPrice;
 
 const selectTerms = prepared(
   ({ query, flavour }, args: { priceListId: string; productIds: readonly string[] }) =>

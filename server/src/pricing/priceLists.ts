@@ -33,7 +33,7 @@ export async function priceListIdOf(
 
 /** Holds a customer's price list for a change, making one if they have none. */
 export async function lockPriceList(tx: Transaction, companyId: string): Promise<string> {
-  await tx.lock('companies', [companyId]);
+  tx.lock('companies', [companyId]);
   tx.publish({ type: 'prices_changed', companyId });
   const existing = await priceListIdOf(tx, companyId);
   if (existing) return existing;

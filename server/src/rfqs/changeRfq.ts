@@ -14,7 +14,7 @@ export type HeldQuote = Pick<Selectable<Tables['quotes']>, 'id' | 'rfqId' | 'lin
 
 /** Every change to an RFQ or its quotes holds the RFQ's row, so they happen one after another. */
 export async function holdRfq(tx: Transaction, caller: Caller, id: string): Promise<RfqHead> {
-  await tx.lock('rfqs', [id]);
+  tx.lock('rfqs', [id]);
   return readHead(tx, caller, id);
 }
 

@@ -7,7 +7,8 @@ import {
   type RfqLine,
 } from '@b2b/domain';
 import type { Caller } from '../accounts/caller';
-import { changedCart } from '../cart/editCart';
+import { withinLimit } from '../cart/editCart';
+import { readCart } from '../cart/readCart';
 import { now } from '../clock';
 import { idsOf, insertRows } from '../database/queries';
 import type { Transaction } from '../database/types';
@@ -54,7 +55,7 @@ async function moveToCart(
 }
 
 export async function acceptQuote(tx: Transaction, caller: Caller, id: string): Promise<Cart> {
-  await tx.lock('members', [caller.id]);
+  tx.lock('members', [caller.id]);
   const { head, quote } = await holdQuote(tx, caller, id);
   if (!mayAccept(head.shown, quote, caller.role)) throw tooLate(head, quote);
 
@@ -74,7 +75,7 @@ export async function acceptQuote(tx: Transaction, caller: Caller, id: string): 
   }
   await moveToCart(tx, caller.id, { head, quote, lines });
   await saveRfq(tx, head, decision);
-  return changedCart(tx, caller);
+  return withinLimit(await readCart(tx, caller));
 }
 
 export async function closeRfq(
