@@ -212,6 +212,19 @@ describe('a file with problems', () => {
     ]);
   });
 
+  it.each([
+    ['under a blank header', 'sku,name,price,\nA,One,8.50,\nB,Two,8,50', [3]],
+    ['in every row', 'sku,name,price,brand\nA,One,8,50,\nB,Two,1.209,9 €,', [2, 3]],
+    [
+      'nowhere, where rows end on a separator',
+      'sku,name,price,stock\nA,One,8,50,\nB,Two,8.50,3,',
+      [],
+    ],
+    ['nowhere, beside a note without a header', 'sku,name,price,\nA,One,8,ask\nB,Two,8.50,3', []],
+  ])('finds an unquoted decimal comma %s', async (_, file, rows) => {
+    expect(placesOf(await preview(file))).toEqual(rows.map(row => [row, null, 'extra_cells']));
+  });
+
   it('drops no rows above a later header that names more columns', async () => {
     const report = await preview('sku,name,price\nJ-1,One,1\nsku,name,price,stock\nJ-2,Two,2,5');
     expect(report.rows[0].values.sku).toBe('J-1');

@@ -20,6 +20,10 @@ export class MappedColumn {
     this.reader = rule.spelling?.newReader();
   }
 
+  get isMoney(): boolean {
+    return this.rule.spelling?.isMoney ?? false;
+  }
+
   /** Only once `reader` has observed the whole column. */
   read(cell: string): Outcome {
     let outcome = this.outcomes.get(cell);

@@ -44,22 +44,26 @@ async function* dataBatches({
 
 /**
  * Shows each reader its whole column, and reports a table that is empty or too long. Gives the
- * fewest cells that a row has.
+ * fewest cells that a row has, less one if every price may have been split at its comma.
  */
 async function survey(table: Table, problems: ProblemList): Promise<number> {
   let last: CsvRecord | undefined;
   let fewestCells = Infinity;
+  let isAlwaysSplit = true;
   for await (const batch of dataBatches(table)) {
     for (const { position, reader } of table.columns) {
       if (reader) for (const { cells } of batch) reader.observe(cells[position] ?? '');
     }
-    for (const { cells } of batch) fewestCells = Math.min(fewestCells, cells.length);
+    for (const { cells } of batch) {
+      fewestCells = Math.min(fewestCells, cells.length);
+      isAlwaysSplit &&= splitPriceIn(cells, table) !== undefined;
+    }
     last = batch.at(-1) ?? last;
   }
   if (!last) problems.add({ kind: 'no_rows' });
   else if (last.fault === 'too_many_rows')
     problems.add({ kind: last.fault, limit: limits.csvRows });
-  return fewestCells;
+  return fewestCells - Number(isAlwaysSplit);
 }
 
 /** An unquoted "8,50" shifts the rest of its row, which shows only as an extra empty cell. */
@@ -68,6 +72,14 @@ function splitNumberIn(cells: string[], { delimiter, columns }: Table): string |
   return columns
     .map(({ position, reader }) => (reader ? cells.slice(position, position + 2).join() : ''))
     .find(pair => /^[^,]*\d,\d[^,]*$/.test(pair));
+}
+
+/** Two cells that may be the halves of one price, as "8" and "50" may and "8.50" and "3" may not. */
+function splitPriceIn(cells: string[], { delimiter, columns }: Table): string | undefined {
+  if (delimiter !== ',') return undefined;
+  return columns
+    .map(({ position, isMoney }) => (isMoney ? cells.slice(position, position + 2).join() : ''))
+    .find(pair => /^\D*(\d+|\d{1,3}(\.\d{3})+),\d{1,4}(\.\d+)?\D*$/.test(pair));
 }
 
 function shapeProblem({ cells, fault }: CsvRecord, table: SurveyedTable): Finding | undefined {
@@ -79,7 +91,9 @@ function shapeProblem({ cells, fault }: CsvRecord, table: SurveyedTable): Findin
   if (fault) return { kind: fault };
   const extra =
     cells.slice(table.header.cells.length).find(Boolean) ??
-    (cells.length > table.usualCells ? splitNumberIn(cells, table) : undefined);
+    (cells.length > table.usualCells ? splitNumberIn(cells, table) : undefined) ??
+    // It may also have run on under a header that is blank.
+    (cells[table.width] ? splitPriceIn(cells, table) : undefined);
   return extra === undefined ? undefined : { kind: 'extra_cells', value: extra };
 }
 

@@ -67,6 +67,8 @@ it.each([
   ['shelves', 'Shelf'],
   ['schrauben', 'Schraube'],
   ['gray', 'Grey primer'],
+  ['4x8s', 'Panel 48 in. x 96 in.'],
+  ['12k btu', 'Heater 12,000 BTU'],
   ['mens boot', "Men's boots"],
   ['black and decker', 'Black & Decker sander'],
   ['screw driver', 'Screwdriver'],

@@ -30,6 +30,11 @@ const MAX_PHRASES = 2;
 /** What a number is worth without the unit or the other side that was typed with it. */
 const OUT_OF_SIZE = 0.55;
 const ONE_SIDE = 0.8;
+/** "12k" for 12,000. */
+const IN_THOUSANDS = 0.7;
+
+/** A semicolon, a comma outside a number, and the plural in "2x4s". */
+const UNSPOKEN = /;|,(?!\d)|(?<!\d),|(?<=(?:^|\s)\d\d?x\d\d?)'?s(?!\S)/g;
 
 type TermsByAtom = Map<Atom, Term>;
 
@@ -54,6 +59,9 @@ function codeTerm(atoms: Atom[]): Term {
     // The start of a fraction, such as "1-1" or "3/1".
     const written = atoms.map((atom, at) => (at > 0 ? atom.gap : '') + atom.text).join('');
     readings.push({ match: 'part', text: written, quality: 1 });
+  }
+  if (/^[1-9]\d{0,2}k$/.test(text) && !isFractional(atoms[0])) {
+    readings.push({ match: 'whole', text: `${text.slice(0, -1)}000`, quality: IN_THOUSANDS });
   }
   return newTerm(text, 'code', readings);
 }
@@ -183,8 +191,7 @@ export interface ParsedQuery {
 
 export function parseQuery(typed: string): ParsedQuery {
   const counted = typed.split(/\s+/, limits.queryWords).join(' ');
-  // Commas and semicolons part words, unless they stand inside a number.
-  const chunks = readChunks(foldText(counted).replace(/;|,(?!\d)|(?<!\d),/g, ' '));
+  const chunks = readChunks(foldText(counted).replace(UNSPOKEN, ' '));
   const byAtom: TermsByAtom = new Map();
   const terms: Term[] = [];
   const atoms: Atom[] = [];
