@@ -5,10 +5,17 @@ import { withRoom } from '../store/IntLists';
  * more than the search. Searches never overlap: each runs without awaiting.
  */
 export class Scratch<Values extends Uint8Array | Int32Array | Float32Array | Float64Array> {
-  constructor(private values: Values) {}
+  private view: Values;
+
+  constructor(private values: Values) {
+    this.view = values;
+  }
 
   sized(length: number): Values {
-    this.values = withRoom(this.values, length);
-    return this.values;
+    if (this.view.length !== length) {
+      this.values = withRoom(this.values, length);
+      this.view = this.values.subarray(0, length) as Values;
+    }
+    return this.view;
   }
 }

@@ -30,12 +30,18 @@ interface Candidate {
   fitsTheRest: boolean;
 }
 
-/** What a correction is judged against: `context` marks the products that match the other words. */
+/** The products that match the query's other words. */
+interface Context {
+  /** By slot. */
+  marks: Uint8Array;
+  count: number;
+}
+
+/** What a correction is judged against. The context is dear, and gathered only for a candidate. */
 interface Evidence {
   index: ProductIndex;
   isVisible: IsVisible;
-  context: Uint8Array;
-  hasContext: boolean;
+  context(): Context;
   hasOtherWords: boolean;
 }
 
@@ -51,7 +57,15 @@ function isKnown(index: ProductIndex, term: ResolvedTerm, isVisible: IsVisible):
   return matches.count > 0;
 }
 
+function contextOf(index: ProductIndex, otherWords: ResolvedTerm[]): Context {
+  const { slots, count } = gather(index, otherWords);
+  const marks = contextScratch.sized(index.size).fill(0);
+  for (let at = 0; at < count; at++) marks[slots[at]] = 1;
+  return { marks, count };
+}
+
 function weigh({ index, isVisible, context }: Evidence, word: number): Candidate | undefined {
+  const { marks } = context();
   let uses = 0;
   let usesInContext = 0;
   const postings = index.words.postings.get(word);
@@ -59,7 +73,7 @@ function weigh({ index, isVisible, context }: Evidence, word: number): Candidate
     const slot = slotOfPosting(postings[at]);
     if (!isVisible(slot)) continue;
     uses++;
-    usesInContext += context[slot];
+    usesInContext += marks[slot];
   }
   if (uses === 0) return undefined;
   const fitsTheRest = usesInContext > 0;
@@ -114,9 +128,10 @@ function splits(evidence: Evidence, typed: string): Candidate[] {
 }
 
 function correctionOf(evidence: Evidence, typed: string): string | undefined {
-  const { hasContext, hasOtherWords } = evidence;
+  const { context, hasOtherWords } = evidence;
   let candidates = [...respellings(evidence, typed, 1), ...splits(evidence, typed)];
-  const isPlausible = (candidate: Candidate): boolean => candidate.fitsTheRest || !hasContext;
+  const isPlausible = (candidate: Candidate): boolean =>
+    candidate.fitsTheRest || context().count === 0;
   const isSettled = (): boolean => candidates.some(isPlausible);
   if (!isSettled() && typed.length > SHORTEST_ALONE && typed.endsWith('s')) {
     candidates.push(...respellings(evidence, typed.slice(0, -1), 1).filter(isPlausible));
@@ -166,17 +181,14 @@ export function correctQuery(
     .filter(each => each.groups.length > 0 && countsAsWord(each.term) && !misspelt.includes(each))
     .sort((a, b) => a.cost - b.cost)
     .slice(0, MOST_CONTEXT_WORDS);
-  const { slots, count } = gather(index, rest);
-  const context = contextScratch.sized(index.size);
-  for (let at = 0; at < count; at++) context[slots[at]] = 1;
-  const hasOtherWords = rest.length > 0;
-  const evidence = { index, isVisible, context, hasContext: count > 0, hasOtherWords };
+  let gathered: Context | undefined;
+  const context = (): Context => (gathered ??= contextOf(index, rest));
+  const evidence = { index, isVisible, context, hasOtherWords: rest.length > 0 };
   const corrections = new Map<string, string>();
   for (const text of new Set(misspelt.map(({ term }) => term.text))) {
     const correction = correctionOf(evidence, text) ?? withUmlauts(evidence, text);
     if (correction) corrections.set(text, correction);
   }
-  for (let at = 0; at < count; at++) context[slots[at]] = 0;
   const corrected = respell(typed, corrections);
   return corrected === typed ? null : corrected;
 }

@@ -172,12 +172,11 @@ export function gather(index: ProductIndex, terms: ResolvedTerm[]): Matches {
   return matches;
 }
 
-/** The same for products that miss some terms. Hints only add to the scores. */
+/** The same for products that miss some terms. */
 export function gatherLoosely(
   index: ProductIndex,
   terms: ResolvedTerm[],
   { missedWords, missedWeight }: Tolerance,
-  hints: ResolvedTerm[],
 ): Matches {
   const matches = noMatches(index);
   const { scores } = matches;
@@ -203,14 +202,28 @@ export function gatherLoosely(
     wordsSoFar++;
     weightSoFar += weight;
   }
-  field.isOpen = false;
+  dismiss(field);
+  matches.count = field.count;
+  return matches;
+}
+
+/** Adds to the scores of the matches that also match a hint, by its share of `totalWeight`. */
+export function rewardHints(
+  index: ProductIndex,
+  matches: Matches,
+  hints: ResolvedTerm[],
+  totalWeight: number,
+): void {
+  if (hints.length === 0) return;
+  const { count, slots, scores } = matches;
+  const grades = gradeScratch.sized(index.size);
+  const field = { grades, slots, count, isOpen: false };
+  for (let at = 0; at < count; at++) grades[slots[at]] = UNMATCHED;
   for (const hint of hints) {
     gradeTerm(index, hint, field);
     addGrades(field, scores, hint.weight / totalWeight);
   }
   dismiss(field);
-  matches.count = field.count;
-  return matches;
 }
 
 /** Keeps the matches whose slots pass. */

@@ -1,7 +1,7 @@
 import type { Overlay } from '../store/Overlay';
 import type { ProductIndex } from '../store/ProductIndex';
 import { countsAsWord, type ParsedQuery } from '../text/queryTerms';
-import { gather, gatherLoosely, keepMatches, type Matches, weightOf } from './gather';
+import { gather, gatherLoosely, keepMatches, type Matches, rewardHints, weightOf } from './gather';
 import { hintsFor } from './hints';
 import { type Filters, narrow } from './narrow';
 import { NEAR_QUALITY, nearPartNumbers } from './nearPartNumbers';
@@ -25,32 +25,39 @@ function asEvidence({ words }: ProductIndex, resolved: ResolvedTerm): ResolvedTe
   );
 }
 
+const isUnknown = (word: ResolvedTerm): boolean => word.groups.length + word.phrases.length === 0;
+
 /** A word that no product has is not the rarest but the least telling. */
 function discountUnknown(words: ResolvedTerm[]): ResolvedTerm[] {
-  const isUnknown = (word: ResolvedTerm): boolean => word.groups.length + word.phrases.length === 0;
   const least = Math.min(...words.map(word => word.weight));
   return words.map(word => (isUnknown(word) ? { ...word, weight: least } : word));
 }
 
-function gatherSimilar(
-  index: ProductIndex,
-  terms: ResolvedTerm[],
-  near: WordGroup[][],
-  hints: ResolvedTerm[],
-): Matches {
+function gatherNear(index: ProductIndex, [first]: ResolvedTerm[], near: WordGroup[][]): Matches {
   const groups = [...new Set(([] as WordGroup[]).concat(...near))];
-  const nearOnly = gather(index, groups.length > 0 ? [{ ...terms[0], groups, phrases: [] }] : []);
-  if (terms.length === 1) return nearOnly;
+  return gather(index, groups.length > 0 ? [{ ...first, groups, phrases: [] }] : []);
+}
+
+/** The terms that count towards the half, each with the part numbers that are near it. */
+function wordsOf(index: ProductIndex, terms: ResolvedTerm[], near: WordGroup[][]): ResolvedTerm[] {
+  return discountUnknown(
+    terms
+      .map((term, at) =>
+        near[at].length > 0 ? { ...term, groups: term.groups.concat(near[at]) } : term,
+      )
+      .filter(({ term }) => countsAsWord(term))
+      .map(term => asEvidence(index, term)),
+  );
+}
+
+/** The products that match half of the words, and besides them `nearOnly`, whose arrays it reuses. */
+function gatherHalf(index: ProductIndex, words: ResolvedTerm[], nearOnly: Matches): Matches {
   const unseen = new Set<number>();
   for (let at = 0; at < nearOnly.count; at++) unseen.add(nearOnly.slots[at]);
-  const words = terms
-    .map((term, at) =>
-      near[at].length > 0 ? { ...term, groups: term.groups.concat(near[at]) } : term,
-    )
-    .filter(({ term }) => countsAsWord(term))
-    .map(term => asEvidence(index, term));
-  const tolerance = { missedWords: Math.floor(words.length / 2), missedWeight: 0.5 };
-  const matches = gatherLoosely(index, discountUnknown(words), tolerance, hints);
+  const matches = gatherLoosely(index, words, {
+    missedWords: Math.floor(words.length / 2),
+    missedWeight: 0.5,
+  });
   for (let at = 0; unseen.size > 0 && at < matches.count; at++) unseen.delete(matches.slots[at]);
   for (const slot of unseen) {
     matches.slots[matches.count] = slot;
@@ -75,20 +82,25 @@ interface SimilarRequest {
 export function findSimilar(index: ProductIndex, request: SimilarRequest): number[] {
   const { query, terms, filters, overlay, hasMatches, shown, wanted } = request;
   const near = nearPartNumbers(index.words.dictionary, query, terms, hasMatches);
+  const words = terms.length > 1 ? wordsOf(index, terms, near) : [];
+  const nearOnly = gatherNear(index, terms, near);
+  const matches = words.length > 0 ? gatherHalf(index, words, nearOnly) : nearOnly;
+  if (matches.count === 0) return [];
+  narrow(index, matches, filters, overlay);
+  if (shown.length > 0) keepMatches(matches, slot => !shown.includes(slot));
+  const best = (): number[] => rank(index, matches, { sort: 'relevance', overlay, terms }, wanted);
+  if (words.length === 0) return best();
+
   const hints = terms.filter(({ term }) => !countsAsWord(term)).slice(0, MOST_LESSER_TERMS);
-  if (!hasMatches && terms.length > 1) hints.push(...hintsFor(index, terms));
-  const bestWith = (allHints: ResolvedTerm[]): number[] => {
-    const matches = gatherSimilar(index, terms, near, allHints);
-    if (matches.count === 0) return [];
-    narrow(index, matches, filters, overlay);
-    if (shown.length > 0) keepMatches(matches, slot => !shown.includes(slot));
-    return rank(index, matches, { sort: 'relevance', overlay, terms }, wanted);
-  };
-  const byRarity = bestWith(hints);
-  const head = terms.find(({ term }) => term.isHead);
-  if (hasMatches || !head || byRarity.length < wanted) return byRarity;
+  if (!hasMatches) hints.push(...hintsFor(index, terms));
+  rewardHints(index, matches, hints, weightOf(words));
+  const head = terms.find(term => term.term.isHead && !isUnknown(term));
+  if (hasMatches || !head || matches.count <= wanted) return best();
+
   // Or else "chalk paint" would show nothing but chalk.
-  const byHead = bestWith([...hints, { ...head, weight: weightOf(terms) }]);
-  const leading = byRarity.slice(0, Math.ceil(wanted * BY_RARITY));
-  return [...new Set([...leading, ...byHead])].slice(0, wanted);
+  const unranked = matches.scores.slice(0, matches.count);
+  const byRarity = best().slice(0, Math.ceil(wanted * BY_RARITY));
+  matches.scores.set(unranked);
+  rewardHints(index, matches, [{ ...head, weight: weightOf(terms) }], weightOf(words));
+  return [...new Set([...byRarity, ...best()])].slice(0, wanted);
 }
