@@ -44,6 +44,8 @@ types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, instant => new Date(instant).
 const PASSING_FAULT = /^(08|40|53|57|58)/;
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 2;
+/** Frees the rows held by a process whose machine has vanished. */
+const LIMIT_IDLING = "set idle_in_transaction_session_timeout = '60s'";
 
 function translateError(error: unknown): never {
   if (!(error instanceof pg.DatabaseError) || PASSING_FAULT.test(error.code ?? '')) {
@@ -92,18 +94,13 @@ export async function openPostgres(connectionString: string, feed: ChangeFeed): 
     keepAliveInitialDelayMillis: 5000,
   };
   const relay = await relayEvents(config, feed);
-  const pool = new pg.Pool({
-    ...config,
-    max: 16,
-    pipeline: true,
-    // Frees the rows held by a process whose machine has vanished.
-    idle_in_transaction_session_timeout: 60_000,
-  });
+  const pool = new pg.Pool({ ...config, max: 16, pipeline: true });
   const queryables = new WeakMap<pg.PoolClient, Queryable>();
   // A broken connection fails its query, if it has one, and the pool replaces it.
   pool.on('error', () => {});
   pool.on('connect', client => {
     client.on('error', () => {});
+    client.query(LIMIT_IDLING).catch(() => {});
     queryables.set(client, queryable(postgresFlavour, batched(client, runOn(client))));
   });
 
