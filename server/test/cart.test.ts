@@ -47,6 +47,14 @@ it('adds a list once, all or nothing', async () => {
   expect((await buyer.call('getCart')).lines.map(line => line.qty)).toEqual([3, 6]);
 });
 
+it('adds nothing of a list that names an unknown product', async () => {
+  const { buyer } = await staff.addCustomer();
+  const ids = [(await staff.addProduct()).id, crypto.randomUUID()];
+  const lines = ids.map(productId => ({ productId, qty: 1 }));
+  expect((await buyer.refusal('addCartLines', { body: { lines } })).status).toBe(404);
+  expect((await buyer.call('getCart')).lines).toEqual([]);
+});
+
 it('keeps the edits that share a commit with a refused one', async () => {
   const { buyer } = await staff.addCustomer();
   const products = await Promise.all(

@@ -51,6 +51,7 @@ it('replaces, supersedes, lists and deletes entries', async () => {
   await save('6', inDays(1));
   await expect(save('5', inDays(2), inDays(1))).rejects.toThrow('validTo');
   expect(await priceFor(buyer)).toBe('12.00 contract');
+  expect((await buyer.setLine(productId, 1)).lines).toMatchObject([{ unitPrice: '12.00' }]);
   const { items } = await staff.call('listPrices', { params: { id }, query: { q: 'PART' } });
   expect(items.map(({ price, status }) => `${price} ${status}`)).toEqual([
     '6.00 upcoming',

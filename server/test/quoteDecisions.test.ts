@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { DAY_MS } from '../src/clock';
 import { inDays, type Person } from './support/people';
-import { about, ask, offer, quoteForm } from './support/rfqs';
+import { about, ask, because, offer, quoteForm } from './support/rfqs';
 import { startSite, travelTo } from './support/site';
 
 let [staff, buyer, admin]: Person[] = [];
@@ -17,7 +17,6 @@ beforeEach(async () => {
 type Thing = { id: string };
 const accept = (person: Person, quote: Thing) => person.call('acceptQuote', about(quote));
 const read = (rfq: Thing) => buyer.call('getRfq', about(rfq));
-const because = (thing: Thing, reason?: string) => ({ ...about(thing), body: { reason } });
 const edit = (product: Thing, body: object) =>
   staff.call('updateProduct', { ...about(product), body });
 

@@ -2,17 +2,12 @@ import { compareQuotes, limits } from '@b2b/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { DAY_MS } from '../src/clock';
 import { inDays, type Person } from './support/people';
-import { about, ask, offer, quoteForm, rfqForm } from './support/rfqs';
+import { about, ask, because, offer, quoteForm, rfqForm } from './support/rfqs';
 import { startSite, travelTo } from './support/site';
 
 let staff: Person;
 beforeAll(async () => {
   ({ staff } = await startSite());
-});
-
-const withdrawal = (quote: { id: string }, reason?: string) => ({
-  ...about(quote),
-  body: { reason },
 });
 
 describe('asking for quotes', () => {
@@ -25,7 +20,7 @@ describe('asking for quotes', () => {
       body: { productId: product.id, price: '8.50', validFrom: inDays(0) },
     });
     const cancelled = await admin.order([product, 6]);
-    await admin.call('cancelOrder', { ...about(cancelled), body: {} });
+    await admin.call('cancelOrder', because(cancelled));
 
     const rfq = await ask(buyer, [
       [product, 12],
@@ -82,13 +77,13 @@ describe('asking for quotes', () => {
     const quote = await offer(staff, rfq, ['5']);
     for (const outsider of [await admin.invite('buyer'), (await staff.addCustomer()).admin]) {
       expect((await outsider.refusal('getRfq', about(rfq))).status).toBe(404);
-      expect((await outsider.refusal('closeRfq', { ...about(rfq), body: {} })).status).toBe(404);
+      expect((await outsider.refusal('closeRfq', because(rfq))).status).toBe(404);
       expect((await outsider.refusal('acceptQuote', about(quote))).status).toBe(404);
       expect((await outsider.call('listRfqs')).total).toBe(0);
     }
     expect((await staff.refusal('acceptQuote', about(quote))).status).toBe(403);
     expect((await admin.refusal('createQuote', quoteForm(rfq, ['1']))).status).toBe(403);
-    expect((await admin.refusal('withdrawQuote', withdrawal(quote))).status).toBe(403);
+    expect((await admin.refusal('withdrawQuote', because(quote))).status).toBe(403);
   });
 });
 
@@ -115,7 +110,7 @@ describe('quoting', () => {
     ]);
     await offer(staff, rfq, ['1', null]);
     await offer(staff, rfq, ['2', '2'], { validUntil: inDays(0) });
-    await staff.call('withdrawQuote', withdrawal(await offer(staff, rfq, ['3', '3']), 'A typo'));
+    await staff.call('withdrawQuote', because(await offer(staff, rfq, ['3', '3']), 'A typo'));
     await offer(staff, rfq, ['4', '4']);
     await travelTo(Date.now() + 2 * DAY_MS, buyer);
     expect((await buyer.call('getRfq', about(rfq))).quotes).toMatchObject([

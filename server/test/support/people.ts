@@ -5,7 +5,7 @@ import { ApiClient, ApiError, type ClientRequest } from '../../src/client/apiCli
 
 export const PASSWORD = 'copper kettle 81 sails';
 export const SETUP_TOKEN = 'the-set-up-token';
-export const TIME_ZONE = 'Europe/Berlin';
+const TIME_ZONE = 'Europe/Berlin';
 
 /** A day in the supplier's time zone, counted from today. */
 export const inDays = (days: number) => addDays(dayIn(TIME_ZONE, new Date()), days);

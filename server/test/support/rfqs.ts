@@ -6,6 +6,11 @@ type Terms = Partial<ClientRequest<'createQuote'>['body']>;
 
 export const about = ({ id }: { id: string }) => ({ params: { id } });
 
+export const because = (thing: { id: string }, reason?: string) => ({
+  ...about(thing),
+  body: { reason },
+});
+
 /** A product stands for itself, and a string for a free-text item. */
 export function rfqForm(items: Item[] = [['Bracket', 1]], neededBy = inDays(10)) {
   const lines = items.map(([what, qty]) =>
