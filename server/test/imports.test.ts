@@ -221,6 +221,14 @@ describe('a file with problems', () => {
       [],
     ],
     ['nowhere, beside a note without a header', 'sku,name,price,\nA,One,8,ask\nB,Two,8.50,3', []],
+    [
+      'nowhere, if it is quoted',
+      'sku,name,price,pack,stock\nA,One,"8,50",10,200,\nB,Two,"9,90",1,30,',
+      [],
+    ],
+    ['nowhere, if it is quoted before a note', 'sku,name,price,\nA,One,"8,50",ask', []],
+    ['nowhere, if the rest would not fit', 'sku,name,price,stock,\nA,One,8,50,discontinued', []],
+    ['nowhere, before a name with a digit', 'sku,price,name,\nA,8,3M tape,new', []],
   ])('finds an unquoted decimal comma %s', async (_, file, rows) => {
     expect(placesOf(await preview(file))).toEqual(rows.map(row => [row, null, 'extra_cells']));
   });

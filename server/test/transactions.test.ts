@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, expect, it } from 'vitest';
-import { UniqueViolation } from '../src/database/errors';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { sql } from 'kysely';
+import { StorageUnavailable, UniqueViolation } from '../src/database/errors';
 import { insertRows } from '../src/database/queries';
 import type { Database, Transaction } from '../src/database/types';
 import { startEmptySite } from './support/site';
+import { postgresUrl } from './support/storage';
 
 let db: Database;
 beforeAll(async () => {
@@ -38,4 +40,28 @@ it.each<[string, (tx: Transaction) => Promise<unknown>]>([
   });
   await expect(attempt).rejects.toThrow(UniqueViolation);
   expect([await stored(db, before, after), isHeard]).toEqual([0, false]);
+});
+
+describe.runIf(postgresUrl)('on PostgreSQL', () => {
+  it('fails the statements after an interrupted one for the same reason', async () => {
+    const reasons: unknown[] = [];
+    const attempt = db.transact(async tx => {
+      const statements = ['select pg_cancel_backend(pg_backend_pid()), pg_sleep(5)', 'select 1'];
+      await Promise.all(
+        statements.map(text => tx.run(text, []).catch(error => reasons.push(error))),
+      );
+      throw reasons[1];
+    });
+    await expect(attempt).rejects.toThrow(StorageUnavailable);
+  });
+
+  it('writes nothing outside a transaction', async () => {
+    const id = randomUUID();
+    const attempt = db.transact(async tx => {
+      await sql`rollback`.execute(tx.query);
+      await add(tx, id);
+    });
+    await expect(attempt).rejects.toThrow('read-only');
+    expect(await stored(db, id)).toBe(0);
+  });
 });

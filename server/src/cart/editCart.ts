@@ -78,9 +78,10 @@ export async function writeLines(
   const cart = await readCart(tx, caller);
   const unlocked = new Map<string | null, CartLine>();
   for (const line of cart.lines) if (!line.quoteId) unlocked.set(line.productId, line);
-  wanted.forEach(({ productId }, index) =>
-    checkLine(found(unlocked.get(productId)), fieldAt(index)),
-  );
+  // A product that is given twice is judged by its sum, at its last place.
+  for (const [productId, index] of new Map(wanted.map((line, at) => [line.productId, at]))) {
+    checkLine(found(unlocked.get(productId)), fieldAt(index));
+  }
   return withinLimit(cart);
 }
 

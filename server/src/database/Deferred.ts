@@ -1,5 +1,3 @@
-import { TransactionAborted } from './errors';
-
 /** The statements that a transaction has sent without waiting for them. */
 export class Deferred {
   private readonly sent: Promise<unknown>[] = [];
@@ -16,10 +14,7 @@ export class Deferred {
 
   /** What went wrong first, since work that follows a failed statement fails for other reasons. */
   async causeOf(error: unknown): Promise<unknown> {
-    for (const outcome of await Promise.allSettled(this.sent)) {
-      if (outcome.status === 'fulfilled' || outcome.reason instanceof TransactionAborted) continue;
-      return outcome.reason;
-    }
-    return error;
+    const outcomes = await Promise.allSettled(this.sent);
+    return outcomes.find(outcome => outcome.status === 'rejected')?.reason ?? error;
   }
 }

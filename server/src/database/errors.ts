@@ -7,9 +7,6 @@ export class StorageUnavailable extends Error {
 
 export class UniqueViolation extends Error {}
 
-/** An earlier statement of the same transaction has failed. */
-export class TransactionAborted extends Error {}
-
 /** For `.catch`: turns a clash with a unique constraint into the given refusal. */
 export function onClash(refusal: () => Error): (error: unknown) => never {
   return error => {

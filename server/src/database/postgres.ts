@@ -1,19 +1,12 @@
-import {
-  PostgresAdapter,
-  PostgresIntrospector,
-  PostgresQueryCompiler,
-  type QueryResult,
-  sql,
-} from 'kysely';
+import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, sql } from 'kysely';
 import pg from 'pg';
 import { Deferred } from './Deferred';
-import { StorageUnavailable, TransactionAborted, UniqueViolation } from './errors';
 import type { ChangeEvent, ChangeFeed } from './events';
 import { postgresLoading, postgresSnapshot } from './postgresBulk';
+import { isDeadlock, runOn, runPipelined, translateError } from './postgresConnection';
 import { relayEvents } from './postgresEvents';
 import { queryable } from './queryable';
-import { rowMaker } from './rowMaker';
-import type { Database, Flavour, Queryable, Run, Transaction } from './types';
+import type { Database, Flavour, Queryable, Transaction } from './types';
 
 const postgresFlavour: Flavour = {
   createAdapter: () => new PostgresAdapter(),
@@ -40,49 +33,13 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.DATE, day => day);
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, instant => new Date(instant).toISOString());
 
-/** SQLSTATE classes: connection, transaction rollback, resources, shutdown and I/O. */
-const PASSING_FAULT = /^(08|40|53|57|58)/;
-const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 2;
-/** Frees the rows held by a process whose machine has vanished. */
-const LIMIT_IDLING = "set idle_in_transaction_session_timeout = '60s'";
-
-function translateError(error: unknown): never {
-  if (!(error instanceof pg.DatabaseError) || PASSING_FAULT.test(error.code ?? '')) {
-    throw new StorageUnavailable(error);
-  }
-  if (error.code === '25P02') throw new TransactionAborted(error.message);
-  throw error.code === '23505' ? new UniqueViolation(error.message) : error;
-}
-
-function isDeadlock(error: unknown): boolean {
-  const cause = error instanceof StorageUnavailable && error.cause;
-  return cause instanceof pg.DatabaseError && cause.code === DEADLOCK;
-}
-
-const statementNames = new Map<string, string>();
-
-function runOn(connection: pg.Pool | pg.PoolClient): Run {
-  return async <Row>(text: string, parameters: readonly unknown[], reusable = false) => {
-    if (reusable && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-    const { rows, fields, rowCount } = await connection
-      .query({ text, values: [...parameters], name: statementNames.get(text), rowMode: 'array' })
-      .catch(translateError);
-    const makeRow = rowMaker(fields.map(({ name }) => name));
-    return { rows: rows.map(makeRow), numAffectedRows: BigInt(rowCount ?? 0) } as QueryResult<Row>;
-  };
-}
-
-/** Statements that are sent without a wait between them leave in one packet. */
-function batched({ connection: { stream } }: pg.PoolClient, run: Run): Run {
-  return (text, parameters, reusable) => {
-    if (stream.writableCorked === 0) {
-      stream.cork();
-      process.nextTick(() => stream.uncork());
-    }
-    return run(text, parameters, reusable);
-  };
-}
+/**
+ * The time limit frees the rows held by a process whose machine has vanished. Only a transaction
+ * may write, since statements follow their `begin` before it is known to have worked.
+ */
+const SESSION_SETTINGS =
+  "set idle_in_transaction_session_timeout = '60s'; set default_transaction_read_only = on";
 
 export async function openPostgres(connectionString: string, feed: ChangeFeed): Promise<Database> {
   const config = {
@@ -100,8 +57,8 @@ export async function openPostgres(connectionString: string, feed: ChangeFeed): 
   pool.on('error', () => {});
   pool.on('connect', client => {
     client.on('error', () => {});
-    client.query(LIMIT_IDLING).catch(() => {});
-    queryables.set(client, queryable(postgresFlavour, batched(client, runOn(client))));
+    client.query(SESSION_SETTINGS).catch(() => {});
+    queryables.set(client, queryable(postgresFlavour, runPipelined(client)));
   });
 
   async function transact<Result>(
@@ -118,9 +75,9 @@ export async function openPostgres(connectionString: string, feed: ChangeFeed): 
       if (ids.length > 0) defer(run(text, [ids], true));
     };
     let result: Result;
-    let isCommitting = false;
+    let mayHaveCommitted = false;
     try {
-      defer(run('begin', []));
+      defer(run('begin read write', []));
       result = await work({
         query,
         flavour,
@@ -130,9 +87,10 @@ export async function openPostgres(connectionString: string, feed: ChangeFeed): 
         publish: event => void events.push(event),
       });
       defer(relay.notify(run, events));
-      isCommitting = true;
       // After a failed statement, PostgreSQL takes this for a rollback.
-      defer(run('commit', []));
+      const commit = run('commit', []);
+      commit.catch(() => (mayHaveCommitted = true));
+      defer(commit);
       await deferred.done();
     } catch (failure) {
       const error = await deferred.causeOf(failure);
@@ -141,7 +99,6 @@ export async function openPostgres(connectionString: string, feed: ChangeFeed): 
         (broken: Error) => client.release(broken),
       );
       // A commit whose answer was lost may have happened all the same.
-      const mayHaveCommitted = isCommitting && error instanceof StorageUnavailable;
       if (mayHaveCommitted && events.length > 0) void feed.deliver([{ type: 'missed' }]);
       if (retriesLeft > 0 && isDeadlock(error)) return transact(work, retriesLeft - 1);
       throw error;

@@ -67,7 +67,7 @@ export interface Database extends Queryable {
   snapshot<Result>(work: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   /** For a process that writes nothing else meanwhile. */
   load<Result>(work: (tx: Loading) => Promise<Result>): Promise<Result>;
-  /** Changes with every commit. Undefined where other processes write too, and so it cannot be known. */
+  /** Changes with each of this process's commits. Undefined where other servers may write too. */
   revision(): number | undefined;
   subscribe(listener: ChangeListener): void;
   close(): Promise<void>;

@@ -23,7 +23,7 @@ export interface Services {
 }
 
 /** A request that has passed its endpoint's access rule and schemas. */
-export interface Call<E extends Endpoint> extends Services {
+interface Call<E extends Endpoint> extends Services {
   request: FastifyRequest;
   caller: E['access'] extends 'guest' ? null : Caller;
   params: ParamsOf<E>;

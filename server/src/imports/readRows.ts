@@ -9,7 +9,7 @@ const ROWS_PREVIEWED = 10;
 /** What decoding leaves of bytes that are not in the encoding, and of UTF-16 read as anything else. */
 export const UNDECODED = /[\ufffd\0]/;
 
-export interface Table {
+interface Table {
   text: string;
   delimiter: string;
   header: CsvRecord;
@@ -74,12 +74,24 @@ function splitNumberIn(cells: string[], { delimiter, columns }: Table): string |
     .find(pair => /^[^,]*\d,\d[^,]*$/.test(pair));
 }
 
-/** Two cells that may be the halves of one price, as "8" and "50" may and "8.50" and "3" may not. */
+function fits({ reader }: MappedColumn, cell = ''): boolean {
+  const reading = reader?.read(cell);
+  return !reading || reading.ok || reading.kind !== 'unreadable';
+}
+
+/** Two cells that make one price, where the rest of the row would then fit its columns too. */
 function splitPriceIn(cells: string[], { delimiter, columns }: Table): string | undefined {
-  if (delimiter !== ',') return undefined;
-  return columns
-    .map(({ position, isMoney }) => (isMoney ? cells.slice(position, position + 2).join() : ''))
-    .find(pair => /^\D*(\d+|\d{1,3}(\.\d{3})+),\d{1,4}(\.\d+)?\D*$/.test(pair));
+  const price = delimiter === ',' && columns.find(column => column.isMoney);
+  if (!price) return undefined;
+  const pair = cells.slice(price.position, price.position + 2).join();
+  const isSplit =
+    /^[^,]*\d,\d[^,]*$/.test(pair) &&
+    cells.length > price.position + 1 &&
+    fits(price, pair) &&
+    columns.every(
+      column => column.position <= price.position || fits(column, cells[column.position + 1]),
+    );
+  return isSplit ? pair : undefined;
 }
 
 function shapeProblem({ cells, fault }: CsvRecord, table: SurveyedTable): Finding | undefined {

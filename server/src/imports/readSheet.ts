@@ -18,7 +18,7 @@ export interface SheetFormat {
   neededColumns: readonly ImportColumn[];
 }
 
-export interface Sheet<Values> {
+interface Sheet<Values> {
   rows: Row<Values>[];
   preview: Pick<ImportReport, 'headers' | 'columns' | 'rows'>;
 }

@@ -17,7 +17,7 @@ export const plainRequest: SearchRequest = {
 };
 
 /** A name, or any of a product's fields. A category's id is its path, joined by " > ". */
-export type Stocked = string | Partial<IndexedProduct>;
+type Stocked = string | Partial<IndexedProduct>;
 
 function categoriesOf(products: IndexedProduct[]): Category[] {
   const paths = products.flatMap(({ categoryId }) =>

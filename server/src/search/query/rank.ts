@@ -57,7 +57,7 @@ export function raiseSkuMatches(
   for (const slot of alike) tiers[slot] = 0;
 }
 
-export interface Ranking {
+interface Ranking {
   sort: ProductSort;
   overlay: Overlay;
   /** None when browsing. */

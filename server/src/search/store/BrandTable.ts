@@ -1,7 +1,7 @@
 import { bareText } from '@b2b/domain';
 import { labelWords, Place, type PlacedWord } from '../text/productWords';
 
-export interface Brand {
+interface Brand {
   name: string;
   nameJson: string;
   bareName: string;
