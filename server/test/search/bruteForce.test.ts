@@ -116,6 +116,9 @@ function checkSearch(
   const result = search(index, request, overlay);
   const productsAt = (slots: number[]) => slots.map(slot => stock.get(index.seqs[slot])!);
 
+  const page = search(index, { ...request, page: 2, pageSize: 3 }, overlay);
+  expect(page.slots).toEqual(result.slots.slice(3, 6));
+
   const visible = all.filter(product => request.includeArchived || !product.archived);
   if (visible.some(product => matches(product, request.q)))
     expect(result.correctedQuery).toBeNull();
@@ -190,7 +193,7 @@ it('matches, totals and counts as a brute-force reading does, through edits and 
       for (const [edits, searches] of steps) {
         index.upsert(edits);
         for (const product of edits) stock.set(product.seq, product);
-        for (const each of searches)
+        for (const each of [{}, { sort: 'name' } as const, ...searches])
           checkSearch(index, stock, { ...plainRequest, pageSize: SIZE, ...each });
       }
     }),

@@ -35,15 +35,8 @@ const gradeScratch = new Scratch(new Uint8Array(0));
 const missedWordScratch = new Scratch(new Uint8Array(0));
 const missedWeightScratch = new Scratch(new Float64Array(0));
 
-function noMatches({ size }: ProductIndex): Matches {
+export function noMatches({ size }: ProductIndex): Matches {
   return { count: 0, slots: slotScratch.sized(size), scores: scoreScratch.sized(size) };
-}
-
-/** Without scores: ranking them sets those. */
-export function allProducts(index: ProductIndex): Matches {
-  const { slots, scores } = noMatches(index);
-  for (let slot = 0; slot < index.size; slot++) slots[slot] = slot;
-  return { count: index.size, slots, scores };
 }
 
 function gradeTerm({ words }: ProductIndex, term: ResolvedTerm, field: Field): void {

@@ -23,6 +23,35 @@ export interface Tallies {
 const brandScratch = new Scratch(new Int32Array(0));
 const categoryScratch = new Scratch(new Int32Array(0));
 
+function noTallies(index: ProductIndex): Tallies {
+  return {
+    brands: brandScratch.sized(index.brands.byCode.length).fill(0),
+    categories: categoryScratch.sized(index.categories.nodes.length).fill(0),
+  };
+}
+
+/** What `narrow` would count for the whole catalogue, where `isUnfiltered`. */
+export function talliesOnSale(index: ProductIndex): Tallies {
+  const { brands, categories } = noTallies(index);
+  brands.set(index.onSale.brands.subarray(0, brands.length));
+  categories.set(index.onSale.categories.subarray(0, categories.length));
+  return { brands, categories };
+}
+
+function neededFlags({ inStock, contract, listed, bought }: Filters): number {
+  return (
+    (inStock ? Flag.inStock : 0) |
+    (contract ? Flag.contract : 0) |
+    (listed ? Flag.listed : 0) |
+    (bought ? Flag.bought : 0)
+  );
+}
+
+export function isUnfiltered(filters: Filters): boolean {
+  const { brand, categoryId, includeArchived } = filters;
+  return neededFlags(filters) === 0 && brand.length === 0 && !categoryId && !includeArchived;
+}
+
 function chosenBrands({ brands }: ProductIndex, names: readonly string[]): Uint8Array {
   const chosen = new Uint8Array(brands.byCode.length);
   for (const name of names) {
@@ -41,15 +70,10 @@ export function narrow(
 ): Tallies {
   const { traits } = index;
   const { count, slots, scores } = matches;
-  const brands = brandScratch.sized(index.brands.byCode.length).fill(0);
-  const categories = categoryScratch.sized(index.categories.nodes.length).fill(0);
+  const { brands, categories } = noTallies(index);
   const isChosenBrand = filters.brand.length > 0 ? chosenBrands(index, filters.brand) : null;
   const isInCategory = filters.categoryId ? index.categories.subtreeOf(filters.categoryId) : null;
-  const needed =
-    (filters.inStock ? Flag.inStock : 0) |
-    (filters.contract ? Flag.contract : 0) |
-    (filters.listed ? Flag.listed : 0) |
-    (filters.bought ? Flag.bought : 0);
+  const needed = neededFlags(filters);
   const judged = needed | (filters.includeArchived ? 0 : Flag.archived);
   const own = overlay.flags;
   const ownEnd = needed & ~Flag.inStock ? own.length : 0;

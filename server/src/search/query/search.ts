@@ -2,10 +2,11 @@ import type { ProductSort } from '@b2b/domain';
 import type { Overlay } from '../store/Overlay';
 import { NO_SKUS, type ProductIndex, type SkuMatches } from '../store/ProductIndex';
 import { type ParsedQuery, parseQuery } from '../text/queryTerms';
+import { allProducts, frontRunners } from './browse';
 import { correctQuery, type IsVisible } from './correct';
 import { type Facets, facetsOf } from './facets';
-import { allProducts, gather, type Matches } from './gather';
-import { type Filters, narrow } from './narrow';
+import { gather, type Matches } from './gather';
+import { type Filters, isUnfiltered, narrow, talliesOnSale } from './narrow';
 import { raiseSkuMatches, rank } from './rank';
 import { type ResolvedTerm, resolveTerm } from './resolve';
 import { findSimilar } from './similar';
@@ -81,12 +82,31 @@ function findCorrected(index: ProductIndex, typed: string, isVisible: IsVisible)
   return { ...find(index, corrected, isVisible), exactSku: undefined };
 }
 
+/** The list that the app opens on, which takes no pass over the whole catalogue. */
+function firstScreen(index: ProductIndex, request: SearchRequest, overlay: Overlay): SearchResult {
+  const { sort, page, pageSize } = request;
+  const runners = frontRunners(index, overlay, page * pageSize);
+  const ranked = rank(index, runners, { sort, overlay, terms: [] }, page * pageSize);
+  return {
+    slots: ranked.slice((page - 1) * pageSize),
+    similar: [],
+    exactSku: undefined,
+    total: index.onSale.total,
+    correctedQuery: null,
+    filtersHideMatches: false,
+    facets: facetsOf(index, talliesOnSale(index), request),
+  };
+}
+
 export function search(
   index: ProductIndex,
   request: SearchRequest,
   overlay: Overlay,
 ): SearchResult {
   const { q, sort, page, pageSize } = request;
+  const goesByName = sort === 'relevance' || sort === 'name';
+  if (q.length < SHORTEST_QUERY && goesByName && isUnfiltered(request))
+    return firstScreen(index, request, overlay);
   const isVisible: IsVisible = slot => request.includeArchived || !index.isArchived(slot);
   const { query, terms, matches, skus, exactSku } = findCorrected(index, q, isVisible);
   const hasMatches = hasVisible(matches, isVisible);

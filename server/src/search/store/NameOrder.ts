@@ -40,6 +40,12 @@ export class NameOrder {
     return this.ranksBySlot;
   }
 
+  /** By rank. */
+  get slots(): Int32Array {
+    this.settle();
+    return this.sorted;
+  }
+
   /** Sorts the new and renamed products in among the rest. */
   settle(): void {
     const { keys } = this;

@@ -5,6 +5,7 @@ import { BrandTable } from './BrandTable';
 import { CategoryTree } from './CategoryTree';
 import { withRoom } from './IntLists';
 import { NameOrder } from './NameOrder';
+import { OnSale } from './OnSale';
 import { brandAt, categoryAt, Flag, flagsAt, stockFlags, writeFlags, writeTraits } from './traits';
 import { WordIndex } from './WordIndex';
 
@@ -39,6 +40,7 @@ export class ProductIndex {
   readonly categories = new CategoryTree();
   readonly brands = new BrandTable();
   readonly nameOrder = new NameOrder();
+  readonly onSale = new OnSale();
   readonly seqs: number[] = [];
   readonly cards: string[] = [];
   traits = new Int32Array(0);
@@ -58,10 +60,12 @@ export class ProductIndex {
     const labels: LabelTokens = new Map();
     for (const product of new Map(products.map(each => [each.seq, each])).values()) {
       const slot = this.slotOf(product.seq) ?? this.size;
+      if (slot < this.size) this.onSale.count(this.traits, slot, -1);
       this.slots = withRoom(this.slots, product.seq + 1);
       this.slots[product.seq] = slot + 1;
       this.seqs[slot] = product.seq;
       batch.set(slot, this.write(slot, product, labels));
+      this.onSale.count(this.traits, slot, 1);
     }
     this.words.write(batch);
   }

@@ -1,0 +1,20 @@
+import { withRoom } from './IntLists';
+import { brandAt, categoryAt, Flag, flagsAt } from './traits';
+
+/** Counts the products that are not archived, so that the first screen need not. */
+export class OnSale {
+  total = 0;
+  /** By code. */
+  brands = new Int32Array(0);
+  categories = new Int32Array(0);
+
+  count(traits: Int32Array, slot: number, change: 1 | -1): void {
+    if (flagsAt(traits, slot) & Flag.archived) return;
+    const [brand, category] = [brandAt(traits, slot), categoryAt(traits, slot)];
+    this.brands = withRoom(this.brands, brand + 1);
+    this.categories = withRoom(this.categories, category + 1);
+    this.total += change;
+    this.brands[brand] += change;
+    this.categories[category] += change;
+  }
+}
