@@ -34,12 +34,14 @@ types.setTypeParser(pg.types.builtins.DATE, day => day);
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, instant => new Date(instant).toISOString());
 
 const DEADLOCK_RETRIES = 2;
-/**
- * The time limit frees the rows held by a process whose machine has vanished. Only a transaction
- * may write, since statements follow their `begin` before it is known to have worked.
- */
-const SESSION_SETTINGS =
-  "set idle_in_transaction_session_timeout = '60s'; set default_transaction_read_only = on";
+const SESSION_SETTINGS = [
+  // Frees the rows held by a process whose machine has vanished.
+  "set idle_in_transaction_session_timeout = '60s'",
+  // Only a transaction may write, since statements follow their `begin` before it has answered.
+  'set default_transaction_read_only = on',
+  // The default is for spinning disks, and has long lists counted in the table instead of an index.
+  'set random_page_cost = 1.1',
+].join(';');
 
 export async function openPostgres(connectionString: string, feed: ChangeFeed): Promise<Database> {
   const config = {
