@@ -13,6 +13,7 @@ const { find } = shopOf(
   { sku: 'DW745X', name: 'Table saw' },
   '1-Handle tap',
   'Panel 48 in. x 96 in.',
+  'Bearing 6202 2RS',
   { sku: '+/-', name: 'Polarity label' },
   { name: 'Drill', brand: 'Bosch', categoryId: 'Tools > Power tools' },
   ...['Seal 0452', 'Crème fraîche', 'Weißbier', 'Løiten', 'Digital micrometer', 'Nitrile glove'],
@@ -67,6 +68,7 @@ it.each([
   ['shelves', 'Shelf'],
   ['schrauben', 'Schraube'],
   ['gray', 'Grey primer'],
+  ['62022rs', 'Bearing 6202 2RS'],
   ['4x8s', 'Panel 48 in. x 96 in.'],
   ['12k btu', 'Heater 12,000 BTU'],
   ['mens boot', "Men's boots"],
@@ -164,6 +166,10 @@ describe('a word that matches nothing', () => {
     expect(shop.find('weed trough').correctedQuery).toBe('feed trough');
   });
 
+  it('keeps its first letter beside another unknown word', () => {
+    expect(shopOf('Slip band').find('jubilee clip').correctedQuery).toBeNull();
+  });
+
   it('is read with umlauts for its ae, oe and ue', () => {
     const shop = shopOf('Spreizdübel', 'Müllsack', 'Separator');
     expect(shop.find('duebel').items).toEqual(['Spreizdübel']);
@@ -221,6 +227,20 @@ describe('similar products', () => {
 
   it('include the part number whose digits were read as letters', () => {
     expect(find('AB-1OOO')).toMatchObject({ total: 0, correctedQuery: null, similar: ['Nut'] });
+  });
+
+  it.each([
+    ['threadlocker blue', 'Threadlocker 10 ml'],
+    ['gloves medium', 'Gloves M'],
+    ['b16 breaker', 'Breaker 16 A curve B'],
+    ['BB-62O2', 'Bearing 6202 2RS'],
+  ])('for %s lead with %s', (typed, name) => {
+    const shop = shopOf(
+      ...['Threadlocker 10 ml', 'Threadlocker 50 ml', 'Tape blue', 'Gloves L', 'Gloves M'],
+      ...['Breaker 6 A curve B', 'Breaker 16 A curve B', 'Breaker 16 A curve A'],
+      { sku: 'BB-6202-RS', name: 'Bearing 6202 2RS' },
+    );
+    expect(shop.find(typed).similar[0]).toBe(name);
   });
 
   it('keep some places for the noun that was asked for', () => {

@@ -183,7 +183,12 @@ export function correctQuery(
     .slice(0, MOST_CONTEXT_WORDS);
   let gathered: Context | undefined;
   const context = (): Context => (gathered ??= contextOf(index, rest));
-  const evidence = { index, isVisible, context, hasOtherWords: rest.length > 0 };
+  const evidence = {
+    index,
+    isVisible,
+    context,
+    hasOtherWords: rest.length > 0 || misspelt.length > 1,
+  };
   const corrections = new Map<string, string>();
   for (const text of new Set(misspelt.map(({ term }) => term.text))) {
     const correction = correctionOf(evidence, text) ?? withUmlauts(evidence, text);

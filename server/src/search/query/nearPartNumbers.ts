@@ -8,6 +8,9 @@ export const NEAR_QUALITY = 0.7;
 /** As many as "dw 746 x" has. */
 const MOST_TERMS_OF_A_CODE = 3;
 
+/** Or else "100l" would be the start of every 1001. */
+const SHORTEST_MISREAD_START = 5;
+
 /** Long enough that one slip still points at one part, and not just at any other size. */
 const isPartNumber = (text: string): boolean =>
   /\d/.test(text) && text.length >= (/\D/.test(text) ? 4 : 5);
@@ -26,9 +29,11 @@ function nearGroups(dictionary: Dictionary, text: string, match: WordGroup['matc
   ];
   const swapped =
     text.slice(0, middle - 1) + text[middle] + text[middle - 1] + text.slice(middle + 1);
-  const words = [withDigits(text), swapped]
-    .map(other => (other === text ? 0 : dictionary.find(other)))
-    .filter(word => word !== 0);
+  const misread = withDigits(text);
+  const words = Array.from(misread === text ? [] : dictionary.grams.startingWith(misread)).filter(
+    word => text.length >= SHORTEST_MISREAD_START || dictionary.lengths[word] === text.length,
+  );
+  if (swapped !== text && dictionary.find(swapped)) words.push(dictionary.find(swapped));
   for (const candidates of sharingHalf) {
     for (let at = 0; at < candidates.length; at++) {
       if (Math.abs(dictionary.lengths[candidates[at]] - text.length) > 1) continue;

@@ -62,6 +62,16 @@ export function spacedPhrase(index: WordIndex, texts: string[], quality: number)
   });
 }
 
+/** Finds "6202 2RS" for "62022rs". */
+export function partedNumberPhrases(index: WordIndex, text: string): Phrase[] {
+  const [, digits = '', letters = ''] = /^(\d{4,10})(\p{L}+)$/u.exec(text) ?? [];
+  const phrases: Phrase[] = [];
+  for (let at = 3; at < digits.length; at++) {
+    phrases.push(...spacedPhrase(index, [digits.slice(0, at), digits.slice(at), letters], 1));
+  }
+  return phrases;
+}
+
 /** Finds "tool box" for "toolboxes". */
 export function splitPhrases(index: WordIndex, text: string): Phrase[] {
   const { dictionary } = index;

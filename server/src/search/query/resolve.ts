@@ -1,7 +1,8 @@
 import type { ProductIndex } from '../store/ProductIndex';
 import type { WordIndex } from '../store/WordIndex';
+import { variantWords } from '../text/meaning';
 import type { Reading, Term } from '../text/queryTerms';
-import { type Phrase, spacedPhrase, splitPhrases } from './phrases';
+import { partedNumberPhrases, type Phrase, spacedPhrase, splitPhrases } from './phrases';
 import { groupsOf, type WordGroup } from './wordGroups';
 
 export interface ResolvedTerm {
@@ -22,6 +23,12 @@ const weightByKind: Record<Term['kind'], number> = {
   filler: 0.12,
 };
 const HEAD_WEIGHT = 1.25;
+const VARIANT_WEIGHT = 0.6;
+
+function emphasisOf({ isHead, kind, text }: Term): number {
+  if (isHead) return HEAD_WEIGHT;
+  return variantWords.has(text) ? VARIANT_WEIGHT : weightByKind[kind];
+}
 
 /** The term with only these of its word groups. */
 export function narrowedTo(
@@ -64,6 +71,9 @@ export function resolveTerm({ words, size }: ProductIndex, term: Term): Resolved
     const split = (): Lookup => lookupOf(words, [], splitPhrases(words, term.text));
     lookups.push(words.remember(`split ${term.text}`, split));
   }
+  if (term.kind === 'code' && lookups.every(({ cost }) => cost === 0)) {
+    lookups.push(lookupOf(words, [], partedNumberPhrases(words, term.text)));
+  }
   const groups: WordGroup[] = [];
   const phrases: Phrase[] = [];
   let cost = 0;
@@ -87,6 +97,5 @@ export function resolveTerm({ words, size }: ProductIndex, term: Term): Resolved
       frequency += lookup.groupPostings[at] * share * share * share;
     });
   }
-  const emphasis = term.isHead ? HEAD_WEIGHT : weightByKind[term.kind];
-  return { term, groups, phrases, cost, weight: emphasis * Math.log(2 + size / frequency) };
+  return { term, groups, phrases, cost, weight: emphasisOf(term) * Math.log(2 + size / frequency) };
 }

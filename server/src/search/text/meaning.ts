@@ -118,3 +118,17 @@ export const fillerWords = new Set([
   ...'a an and by for from in of on or the to with'.split(' '),
   ...'aus der die das fur mit und'.split(' '),
 ]);
+
+/** How clothes are labelled. A lone letter is too common to match, so it only helps to order. */
+export const sizeLetters = new Map([
+  ['small', 's'],
+  ['medium', 'm'],
+  ['large', 'l'],
+]);
+
+/** They tell variants of a product apart, and never say what it is. */
+export const variantWords = new Set([
+  ...sizeLetters.keys(),
+  ...'black blue brown clear gray green grey orange pink purple red white yellow'.split(' '),
+  ...'blau braun gelb grau grun rot schwarz weiss'.split(' '),
+]);

@@ -1,6 +1,6 @@
 import { bareText, foldText, limits } from '@b2b/domain';
 import { type Atom, type Chunk, isFractional, isSpelled, joinedText, readChunks } from './atoms';
-import { detailWords, fillerWords, otherCountOf, spelledValueOf } from './meaning';
+import { detailWords, fillerWords, otherCountOf, spelledValueOf, variantWords } from './meaning';
 import { inInches, measureKey, pairKey, units } from './units';
 
 /** One way in which a product can match a term. `quality` is 1 for the best. */
@@ -168,7 +168,7 @@ function markHead(terms: Term[]): void {
   const detailAt = terms.findIndex((term, at) => at > 0 && detailWords.has(term.text));
   const head = terms
     .slice(0, detailAt < 0 ? undefined : detailAt)
-    .findLast(term => term.kind === 'word' && !term.isSize);
+    .findLast(term => term.kind === 'word' && !term.isSize && !variantWords.has(term.text));
   if (head) head.isHead = true;
 }
 
