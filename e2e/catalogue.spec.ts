@@ -72,6 +72,48 @@ test('check 3: Pack size', async ({ page, openAs, staff, customer }) => {
   await expect.poll(() => customer.buyer.call('getCart')).toMatchObject({ lines: [{ qty: 12 }] });
 });
 
+test('a long list scrolls on with every row in its place', async ({
+  page,
+  openAs,
+  staff,
+  customer,
+}) => {
+  const rows = Array.from({ length: 150 }, (_, at) => `P-${at},Part ${at},1.00`);
+  await staff.call('importProducts', { body: {}, file: ['sku,name,price', ...rows].join('\n') });
+  await openAs(customer.buyer, 'catalogue');
+  await expect(card(page, 'Part 1').first()).toBeVisible();
+
+  // Scrolls by a step, and gives each drawn row's number and its distance from the list's start.
+  const scrollOn = (step: number) =>
+    cards(page).evaluateAll((drawn, by) => {
+      let list = drawn[0];
+      while (!/auto|scroll/.test(getComputedStyle(list).overflowY)) list = list.parentElement!;
+      list.scrollTop += by;
+      return drawn
+        .filter(row => row.isConnected)
+        .map(row => ({
+          number: Number(/Part (\d+)/.exec(row.textContent!)![1]),
+          top: row.getBoundingClientRect().top + list.scrollTop,
+        }));
+    }, step);
+  let [reached, worstShift] = [0, 0];
+  await expect
+    .poll(
+      async () => {
+        const [first, second, ...rest] = await scrollOn(280);
+        for (const { number, top } of rest) {
+          const place = first.top + number * (second.top - first.top);
+          worstShift = Math.max(worstShift, Math.abs(top - place));
+          reached = number;
+        }
+        return reached;
+      },
+      { intervals: [50], timeout: 40_000 },
+    )
+    .toBeGreaterThan(110);
+  expect(worstShift).toBeLessThan(30);
+});
+
 test.describe('with a range of products', () => {
   test.beforeEach(async ({ openAs, staff, customer }) => {
     await importRange(staff);

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, type FlatListProps, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { type FlatListProps, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { SpacedList } from './SpacedList';
 
 const COLUMN = 'w-full max-w-[680px] self-center px-4';
 
@@ -47,12 +48,11 @@ export function FormList<Row>({
 }: FlatListProps<Row> & Pick<FormScrollProps, 'footer'>): ReactElement {
   return (
     <View className="flex-1">
-      <FlatList
-        keyboardShouldPersistTaps="handled"
+      <SpacedList
         // Android would take the focus from an input that it clips.
         removeClippedSubviews={false}
         windowSize={7}
-        contentContainerClassName={`${COLUMN} gap-2 pb-8 pt-4`}
+        contentContainerClassName={`${COLUMN} pb-8 pt-4`}
         {...list}
       />
       <Footer footer={footer} />

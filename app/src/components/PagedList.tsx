@@ -1,8 +1,9 @@
 import { type ReactElement, type Ref, useMemo, useState } from 'react';
-import { FlatList, type FlatListProps, RefreshControl, View } from 'react-native';
+import { type FlatList, type FlatListProps, RefreshControl, View } from 'react-native';
 import { useColours } from '../context/ThemeContext';
 import { LoadFailure, type QueryResult, StaleNotice } from './QueryView';
 import { SkeletonList } from './SkeletonList';
+import { SpacedList } from './SpacedList';
 import { Spinner } from './Spinner';
 
 interface Pages<Item> {
@@ -66,12 +67,11 @@ export function PagedList<Item extends object>({
   return (
     <>
       {data && <StaleNotice error={failure} onRetry={query.refetch} />}
-      <FlatList
+      <SpacedList
         data={items}
         keyExtractor={idOf}
         renderItem={({ item, index }) => renderItem(item, index)}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow gap-2.5 p-4"
+        contentContainerClassName="grow p-4"
         refreshControl={
           <RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={accent} />
         }

@@ -15,6 +15,7 @@ export const search: typeof english.search = {
   noMatch: 'Keine passenden Produkte.',
   filtersHide: 'Ohne Ihre Filter gibt es Treffer.',
   askSupplier: 'Fragen Sie „{{typed}}“ beim Lieferanten an.',
+  checkArchived: 'Prüfen Sie die Schreibweise oder suchen Sie mit „Archivierte“ auch dort.',
   checkSpelling: 'Prüfen Sie die Schreibweise oder nehmen Sie weniger Wörter.',
   clearFilters: 'Filter entfernen',
   emptyForBuyer: 'Ihr Lieferant führt noch keine Produkte. Ein Angebot können Sie schon anfragen.',

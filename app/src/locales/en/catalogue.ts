@@ -15,6 +15,7 @@ export const search = {
   noMatch: 'No products match.',
   filtersHide: 'There are matches outside your filters.',
   askSupplier: 'Ask the supplier for “{{typed}}”.',
+  checkArchived: 'Check the spelling, or press Archived to search those products too.',
   checkSpelling: 'Check the spelling, or try fewer words.',
   clearFilters: 'Clear filters',
   emptyForBuyer: 'Your supplier has not listed any products yet. You can still ask for a quote.',

@@ -32,7 +32,7 @@ export function CustomersScreen(): ReactElement {
       <PagedList
         keepsRows
         query={companies}
-        contentContainerClassName="grow gap-2.5 p-4 pb-24"
+        contentContainerClassName="grow p-4 pb-24"
         renderItem={({ id, name, vatId }) => (
           <Card className="p-0">
             <ListRow

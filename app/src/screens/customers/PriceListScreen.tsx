@@ -52,7 +52,7 @@ export function PriceListScreen({ route: { params } }: ScreenProps<'PriceList'>)
         keepsRows
         query={prices}
         idOf={idOf}
-        contentContainerClassName="grow gap-2.5 p-4 pb-24"
+        contentContainerClassName="grow p-4 pb-24"
         renderItem={entry => <PriceCard entry={entry} onPress={() => setSheet({ entry })} />}
         empty={
           q ? (

@@ -1,13 +1,14 @@
 import { awaitsShipping, type Order, type OrderLine, type OrderState } from '@b2b/domain';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { BackorderBadge, StateBadge } from '../../components/orders/badges';
 import { rowsOf } from '../../components/orders/lineRows';
 import { QuoteHeading } from '../../components/orders/QuoteHeading';
 import { TotalsTable } from '../../components/orders/TotalsTable';
 import { QueryView } from '../../components/QueryView';
+import { SpacedList } from '../../components/SpacedList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { useMember } from '../../context/MemberContext';
@@ -43,11 +44,11 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
   const rows = useMemo(() => rowsOf(order), [order]);
   return (
     <>
-      <FlatList
+      <SpacedList
         // The page holds no control, so a keyboard needs this to scroll it.
         tabIndex={0}
         data={rows}
-        contentContainerClassName="w-full max-w-[680px] gap-2.5 self-center p-4"
+        contentContainerClassName="w-full max-w-[680px] self-center p-4"
         ListHeaderComponent={
           <View className="gap-4">
             <View className="flex-row flex-wrap items-center justify-between gap-2">

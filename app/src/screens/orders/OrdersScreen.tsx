@@ -103,7 +103,7 @@ export function OrdersScreen(): ReactElement {
         query={query}
         empty={empty}
         extraData={selection.id}
-        contentContainerClassName="grow gap-2.5 p-4 pt-2"
+        contentContainerClassName="grow p-4 pt-2"
         renderItem={order => (
           <OrderCard
             order={order}

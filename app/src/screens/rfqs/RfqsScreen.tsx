@@ -80,7 +80,7 @@ export function RfqsScreen(): ReactElement {
       </ChipRow>
       <PagedList
         query={rfqs}
-        contentContainerClassName="grow gap-2.5 p-4 pt-1.5"
+        contentContainerClassName="grow p-4 pt-1.5"
         renderItem={rfq => (
           <RfqCard
             rfq={rfq}

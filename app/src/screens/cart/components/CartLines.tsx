@@ -1,13 +1,14 @@
 import type { Cart, CartLine, QuoteReference } from '@b2b/domain';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ConfirmRequest } from '../../../components/ConfirmRequest';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { rowsOf } from '../../../components/orders/lineRows';
 import { QuoteHeading } from '../../../components/orders/QuoteHeading';
+import { SpacedList } from '../../../components/SpacedList';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useOnline } from '../../../hooks/useOnline';
 import { useRequestQuote } from '../../../hooks/useRequestQuote';
@@ -75,14 +76,13 @@ export function CartLines({ cart, typing, above, below }: CartLinesProps): React
 
   return (
     <View className="flex-1">
-      <FlatList
+      <SpacedList
         data={showsFlawed ? rowsOf({ lines: flawed, quotes: [] }) : rows}
         extraData={typing}
         windowSize={7}
         // Android would take the focus from an input that it clips.
         removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2.5 p-4"
+        contentContainerClassName="p-4"
         ListHeaderComponent={
           <View className="gap-3">
             <CartNotices notices={cart.notices} />

@@ -31,7 +31,8 @@ export function NoMatch({ results: { reply, params } }: { results: SearchResults
   function hint(): string {
     if (reply.filtersHideMatches) return t('search.filtersHide');
     if (!typed) return t(isStaff ? 'search.emptyForStaff' : 'search.emptyForBuyer');
-    return isStaff ? t('search.checkSpelling') : t('search.askSupplier', { typed });
+    if (!isStaff) return t('search.askSupplier', { typed });
+    return t(params.includeArchived ? 'search.checkSpelling' : 'search.checkArchived');
   }
 
   const title = t('search.noMatch');

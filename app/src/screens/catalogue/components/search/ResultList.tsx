@@ -69,7 +69,7 @@ export function ResultList({
         skeleton={<SkeletonList withImage className="p-0" />}
         empty={results ? <NoMatch results={results} /> : <View />}
         ListHeaderComponent={onlySimilar ? <NoMatch results={results} /> : header}
-        contentContainerClassName="grow gap-2.5 px-4 pb-24"
+        contentContainerClassName="grow px-4 pb-24"
         keyboardDismissMode={keyboardDismissMode}
         // By place and not by product, so that a new reply refills the cards instead of rebuilding them.
         keyExtractor={(_, index) => String(index)}
