@@ -88,7 +88,8 @@ describe('the next search after a change', () => {
     const product = await staff.addProduct({ sku: 'K1', stockQty: 10, lowStockAt: 4 });
     const params = { id: product.id };
     const expectSame = async (fields: object) => {
-      const [{ bought: _, ...item }] = (await find(buyer, {})).items;
+      const [{ bought, ...item }] = (await find(buyer, {})).items;
+      expect(bought).toBe(true);
       expect(await buyer.call('getProduct', { params })).toMatchObject(item);
       expect(item).toMatchObject(fields);
     };

@@ -235,12 +235,12 @@ describe('similar products', () => {
     ['b16 breaker', 'Breaker 16 A curve B'],
     ['BB-62O2', 'Bearing 6202 2RS'],
   ])('for %s lead with %s', (typed, name) => {
-    const shop = shopOf(
+    const stocked = shopOf(
       ...['Threadlocker 10 ml', 'Threadlocker 50 ml', 'Tape blue', 'Gloves L', 'Gloves M'],
       ...['Breaker 6 A curve B', 'Breaker 16 A curve B', 'Breaker 16 A curve A'],
       { sku: 'BB-6202-RS', name: 'Bearing 6202 2RS' },
     );
-    expect(shop.find(typed).similar[0]).toBe(name);
+    expect(stocked.find(typed).similar[0]).toBe(name);
   });
 
   it('keep some places for the noun that was asked for', () => {
