@@ -113,3 +113,13 @@ it('sends 100 categories a level, and always the open path', () => {
     { id: 'Small > Smaller', count: 1 },
   ]);
 });
+
+it('finds and orders by a size in a large catalogue as in a small one', () => {
+  const kinds = ['Pipe 3/4 in.', 'Pipe 3/4 inch', 'Tin pipe 3/4', 'Pipe 3/4', 'Pipe 1 in.'];
+  const kindsFound = (copies: number) => {
+    const { find } = shopOf(...kinds.flatMap(name => Array<string>(copies).fill(name)));
+    return [...new Set(find('3/4 in', { pageSize: 1000 }).items)];
+  };
+  expect(kindsFound(1)).toEqual(['Pipe 3/4 in.', 'Pipe 3/4 inch', 'Tin pipe 3/4']);
+  expect(kindsFound(100)).toEqual(kindsFound(1));
+});

@@ -1,12 +1,6 @@
 import type { ProductIndex } from '../store/ProductIndex';
-import {
-  type Field,
-  FULL_GRADE,
-  gradeByPhrase,
-  gradeByPostings,
-  gradeByTokens,
-  UNMATCHED,
-} from './grade';
+import { type Field, FULL_GRADE, UNMATCHED } from './grade';
+import { gradeTerm } from './gradeTerm';
 import type { ResolvedTerm } from './resolve';
 import { Scratch } from './Scratch';
 
@@ -24,11 +18,6 @@ interface Tolerance {
   missedWeight: number;
 }
 
-/** Reading one product's words costs about as much as this many postings. */
-const POSTINGS_PER_PRODUCT = 60;
-/** And finding a word's postings this many more than marking the word. */
-const POSTINGS_PER_WORD = 2;
-
 const slotScratch = new Scratch(new Int32Array(0));
 const scoreScratch = new Scratch(new Float64Array(0));
 const gradeScratch = new Scratch(new Uint8Array(0));
@@ -37,22 +26,6 @@ const missedWeightScratch = new Scratch(new Float64Array(0));
 
 export function noMatches({ size }: ProductIndex): Matches {
   return { count: 0, slots: slotScratch.sized(size), scores: scoreScratch.sized(size) };
-}
-
-function gradeTerm({ words }: ProductIndex, term: ResolvedTerm, field: Field): void {
-  const wordCount = term.groups.reduce((sum, group) => sum + group.words.length, 0);
-  const postingCost = term.cost + wordCount * POSTINGS_PER_WORD;
-  const readsTokens = !field.isOpen && field.count * POSTINGS_PER_PRODUCT < postingCost;
-  if (readsTokens)
-    gradeByTokens(
-      words,
-      term.groups.filter(group => group.match !== 'partOfSku'),
-      field,
-    );
-  for (const group of term.groups) {
-    if (!readsTokens || group.match === 'partOfSku') gradeByPostings(words, group, field);
-  }
-  for (const phrase of term.phrases) gradeByPhrase(words, phrase, field);
 }
 
 /** By position in the field: what each product has missed so far, beside what it may miss. */

@@ -35,6 +35,8 @@ for (const [name, place] of Object.entries(Place)) {
 
 const gradeOf = (quality: number, place: number): number => (quality * gradeByPlace[place]) | 0;
 
+export const highestGrade = (quality: number): number => gradeOf(quality, Place.kind);
+
 /** The products in the running, and each one's grade for the term at hand. */
 export interface Field {
   /** By slot. */
