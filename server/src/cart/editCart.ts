@@ -1,4 +1,4 @@
-import { type Cart, type CartLine, limits, quantityProblem } from '@b2b/domain';
+import { type Cart, type CartLine, limits, quantityProblem, unlockedLinesOf } from '@b2b/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../accounts/caller';
 import { prepared } from '../database/prepared';
@@ -76,8 +76,7 @@ export async function writeLines(
     tx.defer(lineWrites[how](tx, { memberId: caller.id, productId, qty }));
   }
   const cart = await readCart(tx, caller);
-  const unlocked = new Map<string | null, CartLine>();
-  for (const line of cart.lines) if (!line.quoteId) unlocked.set(line.productId, line);
+  const unlocked = unlockedLinesOf(cart);
   // A product that is given twice is judged by its sum, at its last place.
   for (const [productId, index] of new Map(wanted.map((line, at) => [line.productId, at]))) {
     checkLine(found(unlocked.get(productId)), fieldAt(index));

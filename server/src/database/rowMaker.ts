@@ -4,8 +4,8 @@ type RowMaker = (cells: unknown[]) => Row;
 const makers = new Map<string, RowMaker>();
 
 /**
- * Turns the cells of a query with these columns into a row. Filling objects name by name took a
- * tenth of a checkout, so each list of columns gets a function that is one object literal.
+ * Turns the cells of a query with these columns into a row. Filling objects name by name is
+ * slow for wide rows, so each list of columns gets a function that is one object literal.
  */
 export function rowMaker(columnNames: readonly string[]): RowMaker {
   const key = columnNames.join('\0');

@@ -66,12 +66,16 @@ async function survey(table: Table, problems: ProblemList): Promise<number> {
   return fewestCells - Number(isAlwaysSplit);
 }
 
+/** The column's cell and the next as one text, if the comma between them stands between digits. */
+function rejoined(cells: string[], { position }: MappedColumn): string | undefined {
+  const pair = cells.slice(position, position + 2).join();
+  return /^[^,]*\d,\d[^,]*$/.test(pair) ? pair : undefined;
+}
+
 /** An unquoted "8,50" shifts the rest of its row, which shows only as an extra empty cell. */
 function splitNumberIn(cells: string[], { delimiter, columns }: Table): string | undefined {
   if (delimiter !== ',') return undefined;
-  return columns
-    .map(({ position, reader }) => (reader ? cells.slice(position, position + 2).join() : ''))
-    .find(pair => /^[^,]*\d,\d[^,]*$/.test(pair));
+  return columns.map(column => column.reader && rejoined(cells, column)).find(Boolean);
 }
 
 function fits({ reader }: MappedColumn, cell = ''): boolean {
@@ -83,9 +87,9 @@ function fits({ reader }: MappedColumn, cell = ''): boolean {
 function splitPriceIn(cells: string[], { delimiter, columns }: Table): string | undefined {
   const price = delimiter === ',' && columns.find(column => column.isMoney);
   if (!price) return undefined;
-  const pair = cells.slice(price.position, price.position + 2).join();
+  const pair = rejoined(cells, price);
   const isSplit =
-    /^[^,]*\d,\d[^,]*$/.test(pair) &&
+    pair !== undefined &&
     cells.length > price.position + 1 &&
     fits(price, pair) &&
     columns.every(

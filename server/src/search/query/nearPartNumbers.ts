@@ -33,7 +33,8 @@ function nearGroups(dictionary: Dictionary, text: string, match: WordGroup['matc
   const words = Array.from(misread === text ? [] : dictionary.grams.startingWith(misread)).filter(
     word => text.length >= SHORTEST_MISREAD_START || dictionary.lengths[word] === text.length,
   );
-  if (swapped !== text && dictionary.find(swapped)) words.push(dictionary.find(swapped));
+  const swappedWord = swapped === text ? 0 : dictionary.find(swapped);
+  if (swappedWord) words.push(swappedWord);
   for (const candidates of sharingHalf) {
     for (let at = 0; at < candidates.length; at++) {
       if (Math.abs(dictionary.lengths[candidates[at]] - text.length) > 1) continue;

@@ -6,8 +6,8 @@ function hashOf(text: string): number {
 }
 
 /**
- * Finds a word's number by its text. A `Map` fetches every text that shares a bucket, which took a
- * quarter of the start-up; here each entry is a hash beside its number, and 0 marks a free one.
+ * Finds a word's number by its text. A `Map` fetches every text that shares a bucket, which slows
+ * the start-up; here each entry is a hash beside its number, and 0 marks a free one.
  */
 export class WordNumbers {
   size = 0;
