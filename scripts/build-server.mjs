@@ -9,7 +9,7 @@ const manifestOf = folder => JSON.parse(readFileSync(join(root, folder, 'package
 
 const { metafile } = await build({
   absWorkingDir: root,
-  entryPoints: ['server/src/main.ts'],
+  entryPoints: { main: 'server/src/main.ts', reader: 'server/src/search/threads/answerReads.ts' },
   outdir: 'dist/server',
   external: Object.keys(manifestOf('.').dependencies),
   bundle: true,

@@ -81,11 +81,6 @@ export const productFields = z.object({
   archived: z.boolean(),
 });
 
-/** SKUs are unique, and are looked up, ignoring case. */
-export function skuKeyOf(sku: string): string {
-  return sku.trim().normalize('NFC').toLowerCase();
-}
-
 export const productEndpoints = {
   getProduct: {
     summary: "One product, at the caller's own price",

@@ -48,3 +48,8 @@ const SEPARATORS = /[^\p{L}\p{M}\p{N}]+/gu;
 export function bareText(text: string): string {
   return foldText(text).replace(SEPARATORS, '');
 }
+
+/** SKUs are unique, and are looked up, ignoring case. */
+export function skuKeyOf(sku: string): string {
+  return sku.trim().normalize('NFC').toLowerCase();
+}

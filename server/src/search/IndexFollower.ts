@@ -4,15 +4,30 @@ import type { ChangeEvent } from '../database/events';
 import type { Queryable } from '../database/types';
 import { readProductsAfter, readProductsBy, readStockStates } from './reads';
 import { type IndexedProduct, ProductIndex } from './store/ProductIndex';
+import { readTexts } from './store/readTexts';
+import { ReaderThreads } from './threads/ReaderThreads';
 import { Turns } from './Turns';
 
 /** Indexed between two turns of the event loop, in a few tens of milliseconds. */
 const BATCH_SIZE = 1000;
+/** Enough to keep the reader threads busy. */
+const BATCHES_AHEAD = 3;
+
+/** Undefined when none is left. */
+type NextBatch = () => Promise<IndexedProduct[] | undefined>;
+
+function batchesOf<Key>(keys: Key[]): Key[][] {
+  return Array.from({ length: Math.ceil(keys.length / BATCH_SIZE) }, (_, at) =>
+    keys.slice(at * BATCH_SIZE, (at + 1) * BATCH_SIZE),
+  );
+}
 
 /** Keeps the index equal to the database: an event says what to read again. */
 export class IndexFollower {
   readonly index = new ProductIndex();
-  private readonly turns = new Turns();
+  // The index is written in the order in which the database was read, so no older row wins.
+  private readonly reads = new Turns();
+  private readonly writes = new Turns();
   private isBehind = true;
   private catchingUp: Promise<void> | undefined;
 
@@ -40,7 +55,7 @@ export class IndexFollower {
       await this.guarded(this.readTree());
     }
     await this.guarded(this.readProducts('id', idsOf('products_changed')));
-    await this.guarded(this.inBatches(idsOf('stock_changed'), ids => this.readStock(ids)));
+    await this.guarded(this.readStock(idsOf('stock_changed')));
   }
 
   private guarded(reading: Promise<void>): Promise<void> {
@@ -50,56 +65,80 @@ export class IndexFollower {
     });
   }
 
+  /** For a job that both reads and writes. */
+  private alone<Result>(job: () => Promise<Result>): Promise<Result> {
+    return this.reads.take(() => this.writes.take(job));
+  }
+
   private async readEverything(): Promise<void> {
     await this.readTree();
-    for (let after: number | undefined = 0; after !== undefined; await letOthersRun()) {
-      const seq: number = after;
-      after = await this.turns.take(async () => {
-        const products = await readProductsAfter(this.db, seq, BATCH_SIZE);
-        this.index.upsert(products);
-        return products.at(-1)?.seq;
-      });
-    }
-    this.index.nameOrder.settle();
+    let after = 0;
+    await this.load(async () => {
+      const products = await readProductsAfter(this.db, after, BATCH_SIZE);
+      if (products.length === 0) return undefined;
+      after = products[products.length - 1].seq;
+      return products;
+    });
   }
 
   private async readTree(): Promise<void> {
-    const moved = await this.turns.take(async () =>
-      this.index.replaceCategories(await readCategories(this.db)),
-    );
-    await this.readProducts('seq', moved);
+    await this.readProducts('seq', await this.alone(() => this.replaceTree()));
+  }
+
+  private async replaceTree(): Promise<number[]> {
+    return this.index.replaceCategories(await readCategories(this.db));
   }
 
   private async readProducts(column: 'id' | 'seq', keys: (string | number)[]): Promise<void> {
-    await this.inBatches(keys, async batch =>
-      this.upsert(await readProductsBy(this.db, column, batch)),
-    );
-    // Or else the next search would.
-    if (keys.length > 0) this.index.nameOrder.settle();
-  }
-
-  /** Another process may have made a product's category, whose event is still on the way. */
-  private async upsert(products: IndexedProduct[]): Promise<void> {
-    const { index, db } = this;
-    const lacksCategory = products.some(
-      ({ categoryId }) => categoryId && !index.categories.find(categoryId),
-    );
-    const moved = lacksCategory ? index.replaceCategories(await readCategories(db)) : [];
-    index.upsert(products);
-    if (moved.length > 0) index.upsert(await readProductsBy(db, 'seq', moved));
+    if (keys.length === 0) return;
+    const batches = batchesOf([...new Set(keys)]);
+    await this.load(async () => {
+      const batch = batches.shift();
+      return batch && readProductsBy(this.db, column, batch);
+    });
   }
 
   private async readStock(ids: string[]): Promise<void> {
-    for (const [seq, state] of await readStockStates(this.db, ids)) {
-      this.index.setStockState(seq, state);
+    for (const [at, batch] of batchesOf(ids).entries()) {
+      if (at > 0) await letOthersRun();
+      await this.alone(async () => {
+        for (const [seq, state] of await readStockStates(this.db, batch)) {
+          this.index.setStockState(seq, state);
+        }
+      });
     }
   }
 
-  /** Each batch takes its own turn, so that an order need not wait for a whole import. */
-  private async inBatches<Key>(keys: Key[], read: (batch: Key[]) => Promise<void>): Promise<void> {
-    for (let start = 0; start < keys.length; start += BATCH_SIZE) {
-      if (start > 0) await letOthersRun();
-      await this.turns.take(() => read(keys.slice(start, start + BATCH_SIZE)));
+  /** Each batch takes its own turns, so that an order need not wait for a whole import. */
+  private async load(nextBatch: NextBatch): Promise<void> {
+    const { index } = this;
+    const threads = new ReaderThreads();
+    const underWay: Promise<void>[] = [];
+    const moved: number[] = [];
+    const startBatch = async (): Promise<boolean> => {
+      const products = await nextBatch();
+      if (!products) return false;
+      // Another process may have made a product's category, whose event is still on the way.
+      if (products.some(({ categoryId }) => categoryId && !index.categories.find(categoryId))) {
+        for (const seq of await this.writes.take(() => this.replaceTree())) moved.push(seq);
+      }
+      const texts = index.textsOf(products);
+      const read = products.length < BATCH_SIZE ? () => readTexts(texts) : threads.send(texts);
+      underWay.push(this.writes.take(async () => index.upsert(products, await read())));
+      return true;
+    };
+    try {
+      while (await this.reads.take(startBatch)) {
+        if (underWay.length > BATCHES_AHEAD) await underWay.shift();
+        await letOthersRun();
+      }
+      await Promise.all(underWay);
+    } finally {
+      await Promise.allSettled(underWay);
+      threads.stop();
     }
+    // Or else the next search would.
+    index.nameOrder.settle();
+    await this.readProducts('seq', moved);
   }
 }

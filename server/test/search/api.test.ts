@@ -182,6 +182,24 @@ describe('the next search after a change', () => {
     });
     expect(await skus(buyer, { q: 'mallet' })).toEqual(['K1']);
   });
+
+  it('has a large import, and the edits that were made while it was read again', async () => {
+    const rows = Array.from(
+      { length: 3500 },
+      (_, at) => `K${at},Dübel ${at + 1} mm,Make ${at % 7},Fixings > Plugs,1.00`,
+    );
+    const file = ['sku,name,brand,category,listPrice', ...rows].join('\n');
+    await staff.call('importProducts', { body: {}, file });
+    expect((await find(buyer, { q: 'make fixings dubel' })).total).toBe(3500);
+    expect((await skus(buyer, { q: 'dubel 2.5 m' }))[0]).toBe('K2499');
+
+    const edited = ['K1', 'K1001', 'K2001', 'K3001'];
+    const found = await Promise.all(edited.map(q => find(buyer, { q })));
+    const rereading = site.server.db.transact(async tx => tx.publish({ type: 'missed' }));
+    for (const { items } of found) await edit(items[0], { name: 'Mallet' });
+    await rereading;
+    expect(await skus(buyer, { q: 'mallet' })).toEqual(edited);
+  });
 });
 
 it('shows archived products only to staff who ask for them', async () => {

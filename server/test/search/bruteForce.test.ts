@@ -191,7 +191,7 @@ it('matches, totals and counts as a brute-force reading does, through edits and 
       index.replaceCategories(CATEGORIES);
       const stock = new Map<number, IndexedProduct>();
       for (const [edits, searches] of steps) {
-        index.upsert(edits);
+        index.upsert([...new Map(edits.map(product => [product.seq, product])).values()]);
         for (const product of edits) stock.set(product.seq, product);
         for (const each of [{}, { sort: 'name' } as const, ...searches])
           checkSearch(index, stock, { ...plainRequest, pageSize: SIZE, ...each });

@@ -1,4 +1,5 @@
-import { isAtomToken, type WordIndex, wordOfToken } from '../store/WordIndex';
+import { isAtomToken, wordOfToken } from '../store/packed';
+import type { WordIndex } from '../store/WordIndex';
 import { phraseGradeAt } from './grade';
 import type { Matches } from './gather';
 import type { Phrase } from './phrases';

@@ -1,7 +1,7 @@
 import { foldText } from '@b2b/domain';
 import type { Dictionary } from '../store/Dictionary';
 import type { ProductIndex } from '../store/ProductIndex';
-import { slotOfPosting } from '../store/WordIndex';
+import { slotOfPosting } from '../store/packed';
 import { countsAsWord, parseQuery } from '../text/queryTerms';
 import { isSlipsApart } from '../text/slips';
 import { gather, keepMatches } from './gather';

@@ -3,9 +3,9 @@ import {
   placeOfPosting,
   placeOfToken,
   slotOfPosting,
-  type WordIndex,
   wordOfToken,
-} from '../store/WordIndex';
+} from '../store/packed';
+import type { WordIndex } from '../store/WordIndex';
 import { Place } from '../text/productWords';
 import type { Phrase } from './phrases';
 import { Scratch } from './Scratch';

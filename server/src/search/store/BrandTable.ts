@@ -1,19 +1,15 @@
 import { bareText } from '@b2b/domain';
-import { labelWords, Place, type PlacedWord } from '../text/productWords';
 
 interface Brand {
   name: string;
   nameJson: string;
   bareName: string;
-  words: PlacedWord[];
   productCount: number;
 }
 
 /** The brands in use, each under a code. Code 0 is no brand. */
 export class BrandTable {
-  readonly byCode: Brand[] = [
-    { name: '', nameJson: '""', bareName: '', words: [], productCount: Infinity },
-  ];
+  readonly byCode: Brand[] = [{ name: '', nameJson: '""', bareName: '', productCount: Infinity }];
   private readonly codes = new Map<string, number>([['', 0]]);
   private readonly freeCodes: number[] = [];
 
@@ -26,12 +22,10 @@ export class BrandTable {
     let code = this.codes.get(name);
     if (code === undefined) {
       code = this.freeCodes.pop() ?? this.byCode.length;
-      const words = labelWords(name, Place.brand);
       this.byCode[code] = {
         name,
         nameJson: JSON.stringify(name),
         bareName: bareText(name),
-        words,
         productCount: 0,
       };
       this.codes.set(name, code);

@@ -1,6 +1,4 @@
 import { type Category } from '@b2b/domain';
-import { meaningOf } from '../text/meaning';
-import { labelWords, Place, type PlacedWord } from '../text/productWords';
 import { sortNameOf } from './NameOrder';
 
 export interface CategoryNode extends Category {
@@ -8,14 +6,11 @@ export interface CategoryNode extends Category {
   code: number;
   /** From the top down to itself. */
   path: CategoryNode[];
+  pathNames: string[];
   children: CategoryNode[];
-  words: PlacedWord[];
-  /** The meanings of the words in its own name. */
-  meanings: Set<string>;
 }
 
-const pathText = (node: CategoryNode | undefined): string | undefined =>
-  node?.path.map(step => step.name).join('\n');
+const pathText = (node: CategoryNode | undefined): string | undefined => node?.pathNames.join('\n');
 
 export class CategoryTree {
   /** By code. Code 0 stands for no category. */
@@ -33,18 +28,7 @@ export class CategoryTree {
     const before = this.nodes;
     const nodes = rows
       .map(({ id, name, parentId }): CategoryNode => {
-        const words = labelWords(name, Place.category);
-        const meanings = new Set(words.map(({ text }) => meaningOf(text) ?? text));
-        return {
-          id,
-          name,
-          parentId,
-          code: this.codeOf(id),
-          path: [],
-          children: [],
-          words,
-          meanings,
-        };
+        return { id, name, parentId, code: this.codeOf(id), path: [], pathNames: [], children: [] };
       })
       .map(node => ({ node, key: sortNameOf(node.name) }))
       .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
@@ -86,6 +70,7 @@ export class CategoryTree {
       );
       for (const node of level) {
         node.path = [...above, node];
+        node.pathNames = node.path.map(step => step.name);
         if (node.children.length > 0) descend(node.children, node.path);
         if (parentCode !== 0) links.push(node.code, parentCode);
       }

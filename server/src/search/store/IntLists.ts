@@ -57,7 +57,7 @@ export class IntLists {
     this.values[this.starts[list] + length] = value;
   }
 
-  set(list: number, values: readonly number[]): void {
+  set(list: number, values: Int32Array): void {
     this.resize(list, values.length);
     const start = this.starts[list];
     for (let at = 0; at < values.length; at++) this.values[start + at] = values[at];

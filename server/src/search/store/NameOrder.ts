@@ -1,4 +1,4 @@
-import { foldText } from '@b2b/domain';
+import { foldText, skuKeyOf } from '@b2b/domain';
 
 /** Sorts as text in the order that people expect of names: "M8" before "M10". */
 export function sortNameOf(name: string): string {
@@ -7,6 +7,11 @@ export function sortNameOf(name: string): string {
 
 /** Sorts before every character, and no stored text holds it. */
 const NAME_END = '\0';
+
+export function sortKeyOf(name: string, sku: string): string {
+  // Joining makes one flat string, which is smaller and quicker to compare than a sum.
+  return [sortNameOf(name), skuKeyOf(sku)].join(NAME_END);
+}
 
 const LEFT = -1;
 
@@ -17,9 +22,7 @@ export class NameOrder {
   private sorted = new Int32Array(0);
   private ranksBySlot = new Int32Array(0);
 
-  set(slot: number, name: string, skuKey: string): void {
-    // Joining makes one flat string, which is smaller and quicker to compare than a sum.
-    const key = [sortNameOf(name), skuKey].join(NAME_END);
+  set(slot: number, key: string): void {
     if (this.keys[slot] === key) return;
     if (slot >= this.keys.length) this.unranked.push(slot);
     else if (slot < this.ranksBySlot.length && this.sorted[this.ranksBySlot[slot]] === slot) {

@@ -1,11 +1,11 @@
 import { type Category, skuKeyOf, type StockState } from '@b2b/domain';
-import { meaningOf } from '../text/meaning';
-import { nameWords, skuWordOf, skuWords } from '../text/productWords';
+import { skuWordOf } from '../text/productWords';
 import { BrandTable } from './BrandTable';
 import { CategoryTree } from './CategoryTree';
 import { withRoom } from './IntLists';
 import { NameOrder } from './NameOrder';
 import { OnSale } from './OnSale';
+import { type ProductTexts, readTexts } from './readTexts';
 import { brandAt, categoryAt, Flag, flagsAt, stockFlags, writeFlags, writeTraits } from './traits';
 import { WordIndex } from './WordIndex';
 
@@ -31,8 +31,7 @@ export interface SkuMatches {
 
 export const NO_SKUS: SkuMatches = { alike: [], exact: undefined };
 
-/** By brand or category. It holds for one batch, since a write frees the words that nothing uses. */
-type LabelTokens = Map<object, number[]>;
+const NO_PATH: readonly string[] = [];
 
 /** The searchable catalogue. A product keeps its slot for good, and each column is by slot. */
 export class ProductIndex {
@@ -52,22 +51,31 @@ export class ProductIndex {
     return this.seqs.length;
   }
 
-  /** Adds or replaces products. Their categories must be in the tree already. */
-  upsert(products: readonly IndexedProduct[]): void {
+  /** What `readTexts` needs of these products. Their categories must be in the tree already. */
+  textsOf(products: readonly IndexedProduct[]): ProductTexts {
+    return {
+      names: products.map(({ name }) => name),
+      skus: products.map(({ sku }) => sku),
+      brands: products.map(({ brand }) => brand),
+      paths: products.map(
+        ({ categoryId }) => this.categories.find(categoryId)?.pathNames ?? NO_PATH,
+      ),
+    };
+  }
+
+  /** Adds or replaces products, none of them twice. Their texts may have been read elsewhere. */
+  upsert(products: readonly IndexedProduct[], read = readTexts(this.textsOf(products))): void {
     this.traits = withRoom(this.traits, 2 * (this.size + products.length));
     this.listPrices = withRoom(this.listPrices, this.size + products.length);
-    const batch = new Map<number, number[]>();
-    const labels: LabelTokens = new Map();
-    for (const product of new Map(products.map(each => [each.seq, each])).values()) {
+    const slots = products.map((product, at) => {
       const slot = this.slotOf(product.seq) ?? this.size;
       if (slot < this.size) this.onSale.count(this.traits, slot, -1);
-      this.slots = withRoom(this.slots, product.seq + 1);
-      this.slots[product.seq] = slot + 1;
-      this.seqs[slot] = product.seq;
-      batch.set(slot, this.write(slot, product, labels));
+      this.writeColumns(slot, product, read.nameLengths[at]);
+      this.nameOrder.set(slot, read.sortKeys[at]);
       this.onSale.count(this.traits, slot, 1);
-    }
-    this.words.write(batch);
+      return slot;
+    });
+    this.words.write(slots, read);
   }
 
   slotOf(seq: number): number | undefined {
@@ -99,32 +107,16 @@ export class ProductIndex {
     return { alike, exact: alike.find(slot => this.nameOrder.skuKeyAt(slot) === key) };
   }
 
-  /** Writes the product's columns, and returns its tokens. */
-  private write(slot: number, product: IndexedProduct, labels: LabelTokens): number[] {
+  private writeColumns(slot: number, product: IndexedProduct, nameLength: number): void {
     const brandCode = this.brands.take(product.brand);
     this.brands.release(brandAt(this.traits, slot));
-    const category = this.categories.find(product.categoryId);
-    const isKind = (word: string): boolean =>
-      category?.meanings.has(meaningOf(word) ?? word) ?? false;
-    const { words, length: nameLength } = nameWords(product.name, isKind);
+    const categoryCode = this.categories.find(product.categoryId)?.code ?? 0;
     const flags = stockFlags[product.stockState] | (product.archived ? Flag.archived : 0);
-    writeTraits(this.traits, slot, {
-      flags,
-      brandCode,
-      categoryCode: category?.code ?? 0,
-      nameLength,
-    });
-    this.nameOrder.set(slot, product.name, skuKeyOf(product.sku));
+    writeTraits(this.traits, slot, { flags, brandCode, categoryCode, nameLength });
+    this.slots = withRoom(this.slots, product.seq + 1);
+    this.slots[product.seq] = slot + 1;
+    this.seqs[slot] = product.seq;
     this.cards[slot] = product.card;
     this.listPrices[slot] = product.listPrice;
-
-    const tokens = this.words.tokenise(words);
-    for (const label of [this.brands.byCode[brandCode], ...(category?.path ?? [])]) {
-      let known = labels.get(label);
-      if (!known) labels.set(label, (known = this.words.tokenise(label.words)));
-      for (const token of known) tokens.push(token);
-    }
-    for (const token of this.words.tokenise(skuWords(product.sku))) tokens.push(token);
-    return tokens;
   }
 }

@@ -1,17 +1,17 @@
-import { Place, type PlacedWord } from '../text/productWords';
+import { Place } from '../text/productWords';
 import { Dictionary } from './Dictionary';
 import { IntLists, snug } from './IntLists';
 import { Neighbours } from './Neighbours';
-
-// A slot is a product's number in the index. Postings and tokens are packed into integers.
-export const slotOfPosting = (posting: number): number => posting >> 3;
-export const placeOfPosting = (posting: number): number => posting & 7;
-export const wordOfToken = (token: number): number => token >> 4;
-export const placeOfToken = (token: number): number => (token >> 1) & 7;
-export const isAtomToken = (token: number): boolean => (token & 1) === 1;
-
-const tokenOf = (word: number, place: Place, isAtom: boolean): number =>
-  (word << 4) | (place << 1) | Number(isAtom);
+import {
+  isAtomToken,
+  placeOfPosting,
+  placeOfToken,
+  postingOf,
+  renumbered,
+  slotOfPosting,
+  wordOfToken,
+} from './packed';
+import type { ReadTexts } from './readTexts';
 
 const MOST_REMEMBERED = 10_000;
 
@@ -55,41 +55,40 @@ export class WordIndex {
     return slots;
   }
 
-  tokenise(words: readonly PlacedWord[]): number[] {
-    return words.map(({ text, place, isAtom }) =>
-      tokenOf(this.dictionary.enter(text), place, isAtom),
-    );
+  /** Replaces the words of these slots. Each posting list is swept once for the whole batch. */
+  write(slots: readonly number[], read: ReadTexts): void {
+    this.remembered.clear();
+    const numbers = read.words.map(text => this.dictionary.enter(text));
+    const tokens = read.tokens.map(token => renumbered(token, numbers));
+    const changed = slots
+      .map((slot, at) => ({ slot, own: tokens.subarray(read.starts[at], read.starts[at + 1]) }))
+      .filter(({ slot, own }) => !this.holds(slot, own));
+    const formerWords = this.clear(changed.map(({ slot }) => slot));
+    for (const { slot, own } of changed) this.fill(slot, own);
+    this.dictionary.remove(new Set(formerWords.filter(word => this.postings.lengths[word] === 0)));
   }
 
-  /** Replaces the words of these slots. Each posting list is swept once for the whole batch. */
-  write(batch: ReadonlyMap<number, readonly number[]>): void {
-    this.remembered.clear();
-    const changed = [...batch].filter(([slot, tokens]) => !this.holds(slot, tokens));
-    const formerWords = this.clear(changed.map(([slot]) => slot));
-    for (const [slot, tokens] of changed) {
-      this.tokens.set(slot, tokens);
-      let previous = 0;
-      for (const token of tokens) {
-        const word = wordOfToken(token);
-        if (word !== 0) this.post(word, slot, placeOfToken(token));
-        if (!isAtomToken(token)) continue;
-        if (previous !== 0) this.neighbours.add(previous, word);
-        previous = word;
-      }
+  private fill(slot: number, tokens: Int32Array): void {
+    this.tokens.set(slot, tokens);
+    for (let at = 0, previous = 0; at < tokens.length; at++) {
+      const word = wordOfToken(tokens[at]);
+      if (word !== 0) this.post(word, slot, placeOfToken(tokens[at]));
+      if (!isAtomToken(tokens[at])) continue;
+      if (previous !== 0) this.neighbours.add(previous, word);
+      previous = word;
     }
-    this.dictionary.remove(new Set(formerWords.filter(word => this.postings.lengths[word] === 0)));
   }
 
   private post(word: number, slot: number, place: number): void {
     const { postings } = this;
-    const posting = (slot << 3) | place;
+    const posting = postingOf(slot, place);
     const end = postings.endOf(word);
     const isRepeat = end >= 0 && slotOfPosting(postings.values[end]) === slot;
     if (!isRepeat || place === Place.sku) postings.push(word, posting);
     else if (posting < postings.values[end]) postings.values[end] = posting;
   }
 
-  private holds(slot: number, tokens: readonly number[]): boolean {
+  private holds(slot: number, tokens: Int32Array): boolean {
     if (this.tokens.lengths[slot] !== tokens.length) return false;
     return this.tokens.get(slot).every((token, at) => token === tokens[at]);
   }

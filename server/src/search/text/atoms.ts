@@ -36,7 +36,7 @@ function newAtom(text: string, kind: Atom['kind'], gap: string): Atom {
   return { text, kind, gap, unit: undefined, timesAfter: undefined };
 }
 
-function split(folded: string): Atom[] {
+export function splitAtoms(folded: string): Atom[] {
   const atoms: Atom[] = [];
   let end = 0;
   ATOM.lastIndex = 0;
@@ -109,7 +109,7 @@ function shapeOf(atoms: Atom[]): Chunk['shape'] {
 
 /** Products and queries are both read by this, so that equal text gives equal pieces. */
 export function readChunks(folded: string): Chunk[] {
-  const atoms = split(folded);
+  const atoms = splitAtoms(folded);
   markSizes(atoms);
   const runs: Atom[][] = [];
   let gap = '';

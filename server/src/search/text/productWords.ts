@@ -1,6 +1,6 @@
 import { bareText, foldText } from '@b2b/domain';
-import { type Atom, type Chunk, isSpelled, joinedText, readChunks } from './atoms';
-import { detailWords, fillerWords } from './meaning';
+import { type Atom, type Chunk, isSpelled, joinedText, readChunks, splitAtoms } from './atoms';
+import { detailWords, fillerWords, meaningOf } from './meaning';
 import { measureKey, pairKey } from './units';
 
 /** Where in a product a word stands. It fits three bits, and up to `fragment` the better comes first. */
@@ -73,10 +73,17 @@ function endsPhrase(next: Chunk | undefined): boolean {
   return fillerWords.has(text) || detailWords.has(text) || /[-,(;:|]/.test(gap);
 }
 
+const senseOf = (word: string): string => meaningOf(word) ?? word;
+
+/** What a category's name says that its products are. */
+export function kindsIn(category: string): Set<string> {
+  return new Set(labelWords(category, Place.category).map(({ text }) => senseOf(text)));
+}
+
 /** The words of a name, and how many typed words long it is. */
 export function nameWords(
   name: string,
-  isKind: (word: string) => boolean,
+  kinds: ReadonlySet<string>,
 ): { words: PlacedWord[]; length: number } {
   const words: PlacedWord[] = [];
   const chunks = readChunks(foldText(name));
@@ -89,7 +96,8 @@ export function nameWords(
     isPastHead ||= at > 0 && (inDetail || (text === 'in' && kind !== 'unit' && gap === ' '));
     let place: Place = inDetail ? Place.detail : Place.name;
     if (!isPastHead && chunk.shape === 'words' && endsPhrase(chunks[at + 1])) {
-      place = isKind(chunk.atoms[chunk.atoms.length - 1].text) ? Place.kind : Place.head;
+      const noun = chunk.atoms[chunk.atoms.length - 1].text;
+      place = kinds.has(senseOf(noun)) ? Place.kind : Place.head;
     }
     addChunk(words, chunk, place);
   });
@@ -105,11 +113,9 @@ export function skuWordOf(sku: string): string {
 export function skuWords(sku: string): PlacedWord[] {
   const whole = skuWordOf(sku);
   const words: PlacedWord[] = [];
-  for (const { atoms } of readChunks(foldText(sku))) {
-    for (const atom of atoms) {
-      if (atom.text === whole || !isSpelled(atom)) continue;
-      words.push({ text: atom.text, place: Place.fragment, isAtom: true });
-    }
+  for (const { text, kind } of splitAtoms(foldText(sku))) {
+    if (kind !== 'sign' && text !== whole)
+      words.push({ text, place: Place.fragment, isAtom: true });
   }
   words.push({ text: whole, place: Place.sku, isAtom: false });
   return words;
