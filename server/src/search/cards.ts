@@ -1,6 +1,6 @@
 import type { FoundItem } from '@b2b/domain';
 import { type ItemRow, type OwnFields, ownFieldsOf } from '../catalogue/items';
-import { ALL_FLAGS, brandAt, categoryAt, Flag, flagsAt, stockStateIn } from './store/traits';
+import { ALL_FLAGS, Flag, stockStateIn } from './store/flags';
 import type { Overlay } from './store/Overlay';
 import type { ProductIndex } from './store/ProductIndex';
 
@@ -26,13 +26,13 @@ const endingsByFlags = Array.from({ length: ALL_FLAGS + 1 }, (_, flags) => {
 
 function itemJson(index: ProductIndex, overlay: Overlay, slot: number): string {
   const card = index.cards[slot];
-  const flags = flagsAt(index.traits, slot) | overlay.flagsAt(slot);
+  const flags = index.traits.flagsAt(slot) | overlay.flagsAt(slot);
   const priced =
     flags & Flag.contract
       ? card.slice(0, card.lastIndexOf('"') + 1) + overlay.contractPrices.get(slot)
       : card;
-  const brand = index.brands.byCode[brandAt(index.traits, slot)].nameJson;
-  const category = index.categories.idsJson[categoryAt(index.traits, slot)];
+  const brand = index.brands.byCode[index.traits.brands[slot]].nameJson;
+  const category = index.categories.idsJson[index.traits.categories[slot]];
   return `${priced}","brand":${brand},"categoryId":${category},${endingsByFlags[flags]}`;
 }
 

@@ -1,6 +1,6 @@
+import { Flag } from '../store/flags';
 import type { Overlay } from '../store/Overlay';
 import type { ProductIndex } from '../store/ProductIndex';
-import { Flag, flagsAt } from '../store/traits';
 import { type Matches, noMatches } from './gather';
 
 /** Without scores: ranking them sets those. */
@@ -29,7 +29,7 @@ export function frontRunners(index: ProductIndex, overlay: Overlay, wanted: numb
     const slot = byName[rank];
     if (index.isArchived(slot)) continue;
     if (overlay.flagsAt(slot) === 0) slots[count++] = slot;
-    if (flagsAt(index.traits, slot) & Flag.inStock) inStock++;
+    if (index.traits.flagsAt(slot) & Flag.inStock) inStock++;
   }
   matches.count = count;
   return matches;

@@ -1,6 +1,6 @@
 import { isAtomToken, wordOfToken } from '../store/packed';
 import type { WordIndex } from '../store/WordIndex';
-import { phraseGradeAt } from './grade';
+import { phraseGradeAt } from './gradePhrase';
 import type { Matches } from './gather';
 import type { Phrase } from './phrases';
 import type { ResolvedTerm } from './resolve';
@@ -35,7 +35,7 @@ export function rewardCloseness(
   const phrases: { term: number; phrase: Phrase }[] = [];
   terms.forEach((each, term) => {
     for (const phrase of each.phrases)
-      if (phrase.anchors.length > 0) phrases.push({ term, phrase });
+      if (phrase.anchors.postings > 0) phrases.push({ term, phrase });
   });
   const { values, starts, lengths } = tokens;
   const seenAt = seenAtScratch.sized(terms.length + 1);

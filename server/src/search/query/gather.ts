@@ -1,5 +1,6 @@
 import type { ProductIndex } from '../store/ProductIndex';
-import { type Field, FULL_GRADE, UNMATCHED } from './grade';
+import { admit, type Field, fieldOf } from './Field';
+import { FULL_GRADE } from './grade';
 import { gradeTerm } from './gradeTerm';
 import type { ResolvedTerm } from './resolve';
 import { Scratch } from './Scratch';
@@ -20,7 +21,6 @@ interface Tolerance {
 
 const slotScratch = new Scratch(new Int32Array(0));
 const scoreScratch = new Scratch(new Float64Array(0));
-const gradeScratch = new Scratch(new Uint8Array(0));
 const missedWordScratch = new Scratch(new Uint8Array(0));
 const missedWeightScratch = new Scratch(new Float64Array(0));
 
@@ -36,15 +36,15 @@ interface Misses extends Tolerance {
 
 /** Adds each product's grade to its score, and drops those without one. */
 function keepGraded(field: Field, scores: Float64Array, weight: number): void {
-  const { grades, slots, count } = field;
+  const { grades, members, slots, count } = field;
   const worth = weight / FULL_GRADE;
   let kept = 0;
   for (let at = 0; at < count; at++) {
     const slot = slots[at];
     const grade = grades[slot];
-    if (grade === UNMATCHED) grades[slot] = 0;
+    if (grade === 0) members[slot >> 5] ^= 1 << slot;
     else {
-      grades[slot] = UNMATCHED;
+      grades[slot] = 0;
       scores[kept] = scores[at] + grade * worth;
       slots[kept++] = slot;
     }
@@ -54,26 +54,25 @@ function keepGraded(field: Field, scores: Float64Array, weight: number): void {
 
 /** The same, but a product without a grade stays unless it now misses too much. */
 function keepTolerated(field: Field, scores: Float64Array, weight: number, misses: Misses): void {
-  const { grades, slots, count } = field;
+  const { grades, members, slots, count } = field;
   const { words, weights, missedWords, missedWeight } = misses;
   const worth = weight / FULL_GRADE;
   let kept = 0;
   for (let at = 0; at < count; at++) {
     const slot = slots[at];
     const grade = grades[slot];
-    if (grade !== UNMATCHED) {
-      scores[kept] = scores[at] + grade * worth;
+    if (grade !== 0) {
+      grades[slot] = 0;
       words[kept] = words[at];
       weights[kept] = weights[at];
     } else if (words[at] < missedWords || weights[at] + weight <= missedWeight) {
-      scores[kept] = scores[at];
       words[kept] = words[at] + 1;
       weights[kept] = weights[at] + weight;
     } else {
-      grades[slot] = 0;
+      members[slot >> 5] ^= 1 << slot;
       continue;
     }
-    grades[slot] = UNMATCHED;
+    scores[kept] = scores[at] + grade * worth;
     slots[kept++] = slot;
   }
   field.count = kept;
@@ -83,30 +82,9 @@ function keepTolerated(field: Field, scores: Float64Array, weight: number, misse
 function addGrades({ grades, slots, count }: Field, scores: Float64Array, weight: number): void {
   const worth = weight / FULL_GRADE;
   for (let at = 0; at < count; at++) {
-    if (grades[slots[at]] === UNMATCHED) continue;
     scores[at] += grades[slots[at]] * worth;
-    grades[slots[at]] = UNMATCHED;
+    grades[slots[at]] = 0;
   }
-}
-
-/** In slot order, every later pass reads its columns from start to end, which is much quicker. */
-function sortIfLarge({ grades, slots, count }: Field): void {
-  if (count < grades.length / 16) return;
-  for (let slot = 0, at = 0; at < count; slot++) {
-    slots[at] = slot;
-    // Adds 1 unless the grade is 0, without a branch to mispredict.
-    at += (grades[slot] + 255) >> 8;
-  }
-}
-
-function dismiss({ grades, slots, count }: Field): void {
-  // Clearing it all is quicker than clearing more than a few one by one.
-  if (count > grades.length / 64) grades.fill(0);
-  else for (let at = 0; at < count; at++) grades[slots[at]] = 0;
-}
-
-function openField(index: ProductIndex, { slots }: Matches): Field {
-  return { grades: gradeScratch.sized(index.size), slots, count: 0, isOpen: true };
 }
 
 const rarestFirst = (terms: ResolvedTerm[]): ResolvedTerm[] =>
@@ -121,19 +99,17 @@ export const weightOf = (terms: ResolvedTerm[]): number =>
  */
 export function gather(index: ProductIndex, terms: ResolvedTerm[]): Matches {
   const matches = noMatches(index);
-  const field = openField(index, matches);
+  const field = fieldOf(index.size, matches.slots, 0);
   const totalWeight = weightOf(terms);
   for (const term of rarestFirst(terms)) {
-    gradeTerm(index, term, field);
-    if (field.isOpen) {
-      sortIfLarge(field);
+    if (field.count > 0) gradeTerm(index.words, term, field);
+    else {
+      admit(field, () => gradeTerm(index.words, term, field));
       matches.scores.fill(0, 0, field.count);
-      field.isOpen = false;
     }
     keepGraded(field, matches.scores, term.weight / totalWeight);
     if (field.count === 0) break;
   }
-  dismiss(field);
   matches.count = field.count;
   return matches;
 }
@@ -146,7 +122,7 @@ export function gatherLoosely(
 ): Matches {
   const matches = noMatches(index);
   const { scores } = matches;
-  const field = openField(index, matches);
+  const field = fieldOf(index.size, matches.slots, 0);
   const words = missedWordScratch.sized(index.size);
   const weights = missedWeightScratch.sized(index.size);
   const misses = { words, weights, missedWords, missedWeight };
@@ -155,11 +131,10 @@ export function gatherLoosely(
   let wordsSoFar = 0;
   let weightSoFar = 0;
   for (const term of rarestFirst(terms)) {
-    field.isOpen = wordsSoFar <= missedWords || weightSoFar <= missedWeight;
-    if (!field.isOpen && field.count === 0) break;
     const earlier = field.count;
-    gradeTerm(index, term, field);
-    if (earlier === 0) sortIfLarge(field);
+    if (wordsSoFar <= missedWords || weightSoFar <= missedWeight) {
+      admit(field, () => gradeTerm(index.words, term, field));
+    } else if (earlier > 0) gradeTerm(index.words, term, field);
     scores.fill(0, earlier, field.count);
     words.fill(wordsSoFar, earlier, field.count);
     weights.fill(weightSoFar, earlier, field.count);
@@ -168,7 +143,6 @@ export function gatherLoosely(
     wordsSoFar++;
     weightSoFar += weight;
   }
-  dismiss(field);
   matches.count = field.count;
   return matches;
 }
@@ -182,14 +156,11 @@ export function rewardHints(
 ): void {
   if (hints.length === 0) return;
   const { count, slots, scores } = matches;
-  const grades = gradeScratch.sized(index.size);
-  const field = { grades, slots, count, isOpen: false };
-  for (let at = 0; at < count; at++) grades[slots[at]] = UNMATCHED;
+  const field = fieldOf(index.size, slots, count);
   for (const hint of hints) {
-    gradeTerm(index, hint, field);
+    gradeTerm(index.words, hint, field);
     addGrades(field, scores, hint.weight / totalWeight);
   }
-  dismiss(field);
 }
 
 /** Keeps the matches whose slots pass. */

@@ -1,55 +1,32 @@
-import type { ProductIndex } from '../store/ProductIndex';
-import { OUT_OF_SIZE } from '../text/queryTerms';
-import { type Field, gradeByPhrase, gradeByPostings, gradeByTokens, highestGrade } from './grade';
+import type { WordIndex } from '../store/WordIndex';
+import type { Field } from './Field';
+import { gradeByPostings, gradeByTokens, POSTINGS_PER_PRODUCT, readingCost } from './grade';
+import { columnOf, gradeByColumn } from './gradeColumn';
+import { gradeByPhrase } from './gradePhrase';
 import type { ResolvedTerm } from './resolve';
-import { Scratch } from './Scratch';
 import type { WordGroup } from './wordGroups';
 
-/** Reading one product's words costs about as much as this many postings. */
-const POSTINGS_PER_PRODUCT = 60;
-/** And finding a word's postings this many more than marking the word. */
-const POSTINGS_PER_WORD = 2;
-const LARGE_FIELD = 200;
-
-const undecidedScratch = new Scratch(new Int32Array(0));
-
-function gradeGroups(
-  { words }: ProductIndex,
-  groups: WordGroup[],
-  cost: number,
-  field: Field,
-): void {
-  const wordCount = groups.reduce((sum, group) => sum + group.words.length, 0);
-  const postingCost = cost + wordCount * POSTINGS_PER_WORD;
-  const readsTokens = !field.isOpen && field.count * POSTINGS_PER_PRODUCT < postingCost;
-  const isAnywhere = (group: WordGroup): boolean => group.match !== 'partOfSku';
-  if (readsTokens) gradeByTokens(words, groups.filter(isAnywhere), field);
+/** Each way gives the same grades, so it takes whichever reads least. */
+function gradeClosed(index: WordIndex, groups: WordGroup[], field: Field): void {
+  const tokenCost = field.count * POSTINGS_PER_PRODUCT;
+  const rest: WordGroup[] = [];
+  let postingCost = 0;
   for (const group of groups) {
-    if (!readsTokens || !isAnywhere(group)) gradeByPostings(words, group, field);
+    const column = columnOf(index, group, field, tokenCost);
+    if (column) gradeByColumn(column, group.quality, field);
+    else if (group.match === 'partOfSku') gradeByPostings(index, group, field);
+    else {
+      rest.push(group);
+      postingCost += readingCost(group);
+    }
   }
+  if (tokenCost < postingCost) gradeByTokens(index, rest, field);
+  else for (const group of rest) gradeByPostings(index, group, field);
 }
 
-/**
- * Most products that have come this far hold the "in" of "3/4 in" as that very size. Only the others
- * need be searched for those two letters, which stand in half of all words.
- */
-function gradeSize(index: ProductIndex, { groups, cost }: ResolvedTerm, field: Field): void {
-  const loose = groups.filter(group => group.quality <= OUT_OF_SIZE);
-  for (const group of groups)
-    if (!loose.includes(group)) gradeByPostings(index.words, group, field);
-  const { grades } = field;
-  const slots = undecidedScratch.sized(index.size);
-  const ceiling = highestGrade(OUT_OF_SIZE);
-  let count = 0;
-  for (let at = 0; at < field.count; at++) {
-    if (grades[field.slots[at]] < ceiling) slots[count++] = field.slots[at];
-  }
-  if (count > 0) gradeGroups(index, loose, cost, { grades, slots, count, isOpen: false });
-}
-
-/** Grades the field for a term, in whichever way reads least. */
-export function gradeTerm(index: ProductIndex, term: ResolvedTerm, field: Field): void {
-  if (term.term.isSize && !field.isOpen && field.count > LARGE_FIELD) gradeSize(index, term, field);
-  else gradeGroups(index, term.groups, term.cost, field);
-  for (const phrase of term.phrases) gradeByPhrase(index.words, phrase, field);
+/** Gives each product of the field its grade for a term. */
+export function gradeTerm(index: WordIndex, { groups, phrases }: ResolvedTerm, field: Field): void {
+  if (field.isOpen) for (const group of groups) gradeByPostings(index, group, field);
+  else gradeClosed(index, groups, field);
+  for (const phrase of phrases) gradeByPhrase(index, phrase, field);
 }

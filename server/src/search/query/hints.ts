@@ -3,7 +3,7 @@ import { sizeLetters } from '../text/meaning';
 import { parseQuery } from '../text/queryTerms';
 import { wordsWithSlips } from './correct';
 import { type ResolvedTerm, resolveTerm } from './resolve';
-import { sameWords, type WordGroup } from './wordGroups';
+import { newGroup, sameWords } from './wordGroups';
 
 const SHORTEST_PART = 4;
 const SHORTEST_MISSPELT = 4;
@@ -28,14 +28,8 @@ function relatedWords({ words }: ProductIndex, resolved: ResolvedTerm): Resolved
   const respelt = isDoubtful ? wordsWithSlips(dictionary, text, 1) : [];
   // "Tire" has scored for "tires" already.
   const same = respelt.length > 0 ? sameWords(dictionary, text) : [];
-  const groups: WordGroup[] = [
-    { words: parts, quality: Quality.part, match: 'whole' },
-    {
-      words: respelt.filter(word => !same.includes(word)),
-      quality: Quality.respelt,
-      match: 'whole',
-    },
-  ];
+  const others = respelt.filter(word => !same.includes(word));
+  const groups = [newGroup(words, parts, Quality.part), newGroup(words, others, Quality.respelt)];
   return { ...resolved, groups: groups.filter(group => group.words.length > 0), phrases: [] };
 }
 

@@ -1,6 +1,7 @@
-import { brandAt, categoryAt, Flag, flagsAt } from '../store/traits';
+import { Flag } from '../store/flags';
 import type { Overlay } from '../store/Overlay';
 import type { ProductIndex } from '../store/ProductIndex';
+import { flagsIn } from '../store/Traits';
 import type { Matches } from './gather';
 import { Scratch } from './Scratch';
 
@@ -68,7 +69,7 @@ export function narrow(
   filters: Filters,
   overlay: Overlay,
 ): Tallies {
-  const { traits } = index;
+  const { marks, brands: brandCodes, categories: categoryCodes } = index.traits;
   const { count, slots, scores } = matches;
   const { brands, categories } = noTallies(index);
   const isChosenBrand = filters.brand.length > 0 ? chosenBrands(index, filters.brand) : null;
@@ -80,9 +81,9 @@ export function narrow(
   let kept = 0;
   for (let at = 0; at < count; at++) {
     const slot = slots[at];
-    if (((flagsAt(traits, slot) | (slot < ownEnd ? own[slot] : 0)) & judged) !== needed) continue;
-    const brand = brandAt(traits, slot);
-    const category = categoryAt(traits, slot);
+    if (((flagsIn(marks[slot]) | (slot < ownEnd ? own[slot] : 0)) & judged) !== needed) continue;
+    const brand = brandCodes[slot];
+    const category = categoryCodes[slot];
     const passesBrand = isChosenBrand === null || isChosenBrand[brand] === 1;
     const passesCategory = isInCategory === null || isInCategory[category] === 1;
     if (passesCategory) brands[brand]++;

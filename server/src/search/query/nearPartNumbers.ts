@@ -1,8 +1,8 @@
-import type { Dictionary } from '../store/Dictionary';
+import type { WordIndex } from '../store/WordIndex';
 import type { ParsedQuery } from '../text/queryTerms';
 import { isSlipsApart } from '../text/slips';
 import type { ResolvedTerm } from './resolve';
-import type { WordGroup } from './wordGroups';
+import { newGroup, type WordGroup } from './wordGroups';
 
 export const NEAR_QUALITY = 0.7;
 /** As many as "dw 746 x" has. */
@@ -19,8 +19,9 @@ const isPartNumber = (text: string): boolean =>
 const withDigits = (text: string): string =>
   text.replace(/\d[\doil]*/g, run => run.replaceAll('o', '0').replace(/[il]/g, '1'));
 
-function nearGroups(dictionary: Dictionary, text: string, match: WordGroup['match']): WordGroup[] {
+function nearGroups(index: WordIndex, text: string, match: WordGroup['match']): WordGroup[] {
   if (!isPartNumber(text)) return [];
+  const { dictionary } = index;
   // Only a swap across the middle spoils both halves.
   const middle = text.length >> 1;
   const sharingHalf = [
@@ -42,22 +43,22 @@ function nearGroups(dictionary: Dictionary, text: string, match: WordGroup['matc
       if (isSlipsApart(text, other, 1) && /\d/.test(other)) words.push(candidates[at]);
     }
   }
-  return words.length > 0 ? [{ words, quality: NEAR_QUALITY, match }] : [];
+  return words.length > 0 ? [newGroup(index, words, NEAR_QUALITY, match)] : [];
 }
 
 /** For each term, the words that are one slip from the part number that it is or belongs to. */
 export function nearPartNumbers(
-  dictionary: Dictionary,
+  index: WordIndex,
   { bare }: ParsedQuery,
   terms: ResolvedTerm[],
   hasMatches: boolean,
 ): WordGroup[][] {
   if (terms.length === 1)
-    return [nearGroups(dictionary, bare, terms[0].term.isSize ? 'partOfSku' : 'whole')];
+    return [nearGroups(index, bare, terms[0].term.isSize ? 'partOfSku' : 'whole')];
   const mayBeOneCode = !hasMatches && terms.length <= MOST_TERMS_OF_A_CODE;
-  const whole = mayBeOneCode ? nearGroups(dictionary, bare, 'partOfSku') : [];
+  const whole = mayBeOneCode ? nearGroups(index, bare, 'partOfSku') : [];
   return terms.map(({ term, groups }) => {
     const isUnknown = term.kind === 'code' && groups.every(group => group.quality < NEAR_QUALITY);
-    return isUnknown ? [...whole, ...nearGroups(dictionary, term.text, 'whole')] : whole;
+    return isUnknown ? [...whole, ...nearGroups(index, term.text, 'whole')] : whole;
   });
 }

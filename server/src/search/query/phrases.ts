@@ -1,4 +1,4 @@
-import type { WordIndex } from '../store/WordIndex';
+import type { WordIndex, WordList } from '../store/WordIndex';
 import { Quality, sameWords } from './wordGroups';
 
 /** Words that match a term when they stand in a row. */
@@ -6,13 +6,17 @@ export interface Phrase {
   leading: number[];
   /** How well the phrase matches if it ends in this word; 0 for not at all. */
   qualityOfLast: (word: number) => number;
-  /** Every product that holds the phrase holds one of these. */
-  anchors: ArrayLike<number>;
+  bestQuality: number;
+  /** Every product that holds the phrase holds one word of each list. The anchors are the rarer. */
+  anchors: WordList;
+  partners: WordList;
   /** How often its rarest word occurs, and so at most the phrase. */
   mostUses: number;
 }
 
 const LONGEST_JOINED_WORD = 30;
+/** Ruling out this many last words costs about as much as reading one product. */
+const WORDS_PER_PRODUCT = 8;
 
 /** The last words that some product may have after the leading ones. */
 function possibleEnds(
@@ -40,13 +44,16 @@ function newPhrase(
   if (lastWords.length === 0) return [];
   const { lengths } = index.postings;
   const rarest = leading.reduce((best, word) => (lengths[word] < lengths[best] ? word : best));
-  if (lastWords.length >= lengths[rarest]) {
-    return [{ leading, qualityOfLast, anchors: [rarest], mostUses: lengths[rarest] }];
+  const [front, back] = [index.listOf([rarest]), index.listOf(lastWords)];
+  const mostUses = Math.min(front.postings, back.postings);
+  if (lastWords.length > front.postings * WORDS_PER_PRODUCT) {
+    return [{ leading, qualityOfLast, bestQuality: 1, anchors: front, partners: back, mostUses }];
   }
-  const ends = possibleEnds(index, leading, lastWords);
-  const anchors = index.postingCount(ends) < lengths[rarest] ? ends : [rarest];
-  const mostUses = Math.min(lengths[rarest], index.postingCount(lastWords));
-  return [{ leading, qualityOfLast, anchors, mostUses }];
+  const possible = possibleEnds(index, leading, lastWords);
+  const bestQuality = possible.reduce((best, word) => Math.max(best, qualityOfLast(word)), 0);
+  const ends = index.listOf(possible);
+  const [anchors, partners] = ends.postings < front.postings ? [ends, front] : [front, ends];
+  return [{ leading, qualityOfLast, bestQuality, anchors, partners, mostUses }];
 }
 
 /** Finds "DW 745" for "dw745". */

@@ -1,7 +1,8 @@
 import { type ProductSort, skuKeyOf } from '@b2b/domain';
-import { ALL_FLAGS, Flag, flagsAt, nameLengthAt } from '../store/traits';
+import { ALL_FLAGS, Flag } from '../store/flags';
 import type { Overlay } from '../store/Overlay';
 import type { ProductIndex, SkuMatches } from '../store/ProductIndex';
+import { flagsIn, LONGEST_NAME, nameLengthIn } from '../store/Traits';
 import type { ParsedQuery } from '../text/queryTerms';
 import { rewardCloseness } from './closeness';
 import type { Matches } from './gather';
@@ -12,7 +13,10 @@ import { bestOf, firstOf, orderOf } from './top';
 /** Closeness is judged for this many of the best matches, whichever page is asked for. */
 const CLOSENESS_WINDOW = 120;
 
-const lengthPenalty = Float64Array.from({ length: 256 }, (_, words) => 0.07 * Math.log(3 + words));
+const lengthPenalty = Float64Array.from(
+  { length: LONGEST_NAME + 1 },
+  (_, words) => 0.07 * Math.log(3 + words),
+);
 
 /** By flags. Together they are worth a few words of name length, so they only break near ties. */
 const preference = Float64Array.from(
@@ -66,7 +70,8 @@ interface Ranking {
 
 function scoreForSort(index: ProductIndex, matches: Matches, ranking: Ranking): void {
   const { count, slots, scores } = matches;
-  const { traits, listPrices } = index;
+  const { listPrices } = index;
+  const { marks } = index.traits;
   const { ranks } = index.nameOrder;
   const { sort, terms, overlay } = ranking;
   const own = overlay.flags;
@@ -76,9 +81,9 @@ function scoreForSort(index: ProductIndex, matches: Matches, ranking: Ranking): 
     const isBrowsing = terms.length === 0;
     for (let at = 0; at < count; at++) {
       const slot = slots[at];
-      const preferred = preference[flagsAt(traits, slot) | (slot < own.length ? own[slot] : 0)];
+      const preferred = preference[flagsIn(marks[slot]) | (slot < own.length ? own[slot] : 0)];
       if (isBrowsing) scores[at] = preferred * ABOVE_ANY_RANK - ranks[slot];
-      else scores[at] += preferred - lengthPenalty[nameLengthAt(traits, slot)];
+      else scores[at] += preferred - lengthPenalty[nameLengthIn(marks[slot])];
     }
   } else {
     const direction = sort === 'price' ? -1 : 1;

@@ -30,37 +30,31 @@ function emphasisOf({ isHead, kind, text }: Term): number {
   return variantWords.has(text) ? VARIANT_WEIGHT : weightByKind[kind];
 }
 
-/** The term with only these of its word groups. */
-export function narrowedTo(
-  words: WordIndex,
-  term: ResolvedTerm,
-  groups: WordGroup[],
-): ResolvedTerm {
-  return { ...term, groups, cost: lookupOf(words, groups, term.phrases).cost };
-}
-
-/** What one reading finds, with the postings of each group, and of all that it makes a search read. */
+/** What one reading finds, and the postings of all that it makes a search read. */
 interface Lookup {
   groups: WordGroup[];
-  groupPostings: number[];
   phrases: Phrase[];
   cost: number;
 }
 
-function lookupOf(words: WordIndex, groups: WordGroup[], phrases: Phrase[]): Lookup {
-  const groupPostings = groups.map(group => words.postingCount(group.words));
+function lookupOf(groups: WordGroup[], phrases: Phrase[]): Lookup {
   let cost = 0;
-  for (const count of groupPostings) cost += count;
-  for (const { anchors } of phrases) cost += words.postingCount(anchors);
-  return { groups, groupPostings, phrases, cost };
+  for (const { postings } of groups) cost += postings;
+  for (const { anchors } of phrases) cost += anchors.postings;
+  return { groups, phrases, cost };
+}
+
+/** The term with only these of its word groups. */
+export function narrowedTo(term: ResolvedTerm, groups: WordGroup[]): ResolvedTerm {
+  return { ...term, groups, cost: lookupOf(groups, term.phrases).cost };
 }
 
 function lookUp(words: WordIndex, reading: Reading): Lookup {
   const text = reading.match === 'phrase' ? reading.texts.join(' ') : reading.text;
   return words.remember(`${reading.match} ${reading.quality} ${text}`, () =>
     reading.match === 'phrase'
-      ? lookupOf(words, [], spacedPhrase(words, reading.texts, reading.quality))
-      : lookupOf(words, groupsOf(words.dictionary, reading), []),
+      ? lookupOf([], spacedPhrase(words, reading.texts, reading.quality))
+      : lookupOf(groupsOf(words, reading), []),
   );
 }
 
@@ -68,11 +62,11 @@ function lookUp(words: WordIndex, reading: Reading): Lookup {
 export function resolveTerm({ words, size }: ProductIndex, term: Term): ResolvedTerm {
   const lookups = term.readings.map(reading => lookUp(words, reading));
   if (term.kind === 'word') {
-    const split = (): Lookup => lookupOf(words, [], splitPhrases(words, term.text));
+    const split = (): Lookup => lookupOf([], splitPhrases(words, term.text));
     lookups.push(words.remember(`split ${term.text}`, split));
   }
   if (term.kind === 'code' && lookups.every(({ cost }) => cost === 0)) {
-    lookups.push(lookupOf(words, [], partedNumberPhrases(words, term.text)));
+    lookups.push(lookupOf([], partedNumberPhrases(words, term.text)));
   }
   const groups: WordGroup[] = [];
   const phrases: Phrase[] = [];
@@ -90,12 +84,10 @@ export function resolveTerm({ words, size }: ProductIndex, term: Term): Resolved
       groups.push(group);
     }
   }
-  for (const lookup of lookups) {
-    lookup.groups.forEach(({ quality }, at) => {
-      // Looser matches make a term less rare only so far as it has no better ones.
-      const share = quality / best;
-      frequency += lookup.groupPostings[at] * share * share * share;
-    });
+  for (const { quality, postings } of groups) {
+    // Looser matches make a term less rare only so far as it has no better ones.
+    const share = quality / best;
+    frequency += postings * share * share * share;
   }
   return { term, groups, phrases, cost, weight: emphasisOf(term) * Math.log(2 + size / frequency) };
 }

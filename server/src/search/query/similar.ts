@@ -16,13 +16,10 @@ const MOST_LESSER_TERMS = 3;
 const BY_RARITY = 0.6;
 
 /** A product is not similar for holding "bl" somewhere: a short term counts only as a whole word. */
-function asEvidence({ words }: ProductIndex, resolved: ResolvedTerm): ResolvedTerm {
+function asEvidence(resolved: ResolvedTerm): ResolvedTerm {
   if (resolved.term.text.length > LONGEST_SHORT_TERM) return resolved;
-  return narrowedTo(
-    words,
-    resolved,
-    resolved.groups.filter(group => group.match !== 'part'),
-  );
+  const wholeWords = resolved.groups.filter(group => group.match !== 'part');
+  return narrowedTo(resolved, wholeWords);
 }
 
 const isUnknown = (word: ResolvedTerm): boolean => word.groups.length + word.phrases.length === 0;
@@ -39,14 +36,14 @@ function gatherNear(index: ProductIndex, [first]: ResolvedTerm[], near: WordGrou
 }
 
 /** The terms that count towards the half, each with the part numbers that are near it. */
-function wordsOf(index: ProductIndex, terms: ResolvedTerm[], near: WordGroup[][]): ResolvedTerm[] {
+function wordsOf(terms: ResolvedTerm[], near: WordGroup[][]): ResolvedTerm[] {
   return discountUnknown(
     terms
       .map((term, at) =>
         near[at].length > 0 ? { ...term, groups: term.groups.concat(near[at]) } : term,
       )
       .filter(({ term }) => countsAsWord(term))
-      .map(term => asEvidence(index, term)),
+      .map(asEvidence),
   );
 }
 
@@ -81,8 +78,8 @@ interface SimilarRequest {
 /** The best products that match half of the terms, or whose part number is one slip from a typed one. */
 export function findSimilar(index: ProductIndex, request: SimilarRequest): number[] {
   const { query, terms, filters, overlay, hasMatches, shown, wanted } = request;
-  const near = nearPartNumbers(index.words.dictionary, query, terms, hasMatches);
-  const words = terms.length > 1 ? wordsOf(index, terms, near) : [];
+  const near = nearPartNumbers(index.words, query, terms, hasMatches);
+  const words = terms.length > 1 ? wordsOf(terms, near) : [];
   const nearOnly = gatherNear(index, terms, near);
   const matches = words.length > 0 ? gatherHalf(index, words, nearOnly) : nearOnly;
   if (matches.count === 0) return [];

@@ -1,14 +1,26 @@
 import type { Dictionary } from '../store/Dictionary';
+import type { WordIndex, WordList } from '../store/WordIndex';
 import { germanSingularOf, isSameWord, meaningOf } from '../text/meaning';
 import type { Reading } from '../text/queryTerms';
 import { KEY_MARK } from '../text/units';
 
 /** Dictionary words that match a term equally well. */
-export interface WordGroup {
-  words: ArrayLike<number>;
+export interface WordGroup extends WordList {
   quality: number;
   /** `part` if the words merely hold the term, and `partOfSku` if that counts only in a SKU. */
   match: 'whole' | 'part' | 'partOfSku';
+  /** Names the words, if other searches may come by the same ones. */
+  key: string | undefined;
+}
+
+export function newGroup(
+  index: WordIndex,
+  words: ArrayLike<number>,
+  quality: number,
+  match: WordGroup['match'] = 'whole',
+  key?: string,
+): WordGroup {
+  return { words, postings: index.listOf(words).postings, quality, match, key };
 }
 
 export const Quality = {
@@ -53,15 +65,17 @@ export function sameWords(dictionary: Dictionary, text: string): number[] {
   return exact ? [exact, ...same] : same;
 }
 
-export function groupsOf(dictionary: Dictionary, reading: Reading & { text: string }): WordGroup[] {
+export function groupsOf(index: WordIndex, reading: Reading & { text: string }): WordGroup[] {
+  const { dictionary } = index;
   const { text, match } = reading;
   const groups: WordGroup[] = [];
   const add = (
     words: ArrayLike<number>,
     quality: number,
-    as: WordGroup['match'] = 'whole',
+    as?: WordGroup['match'],
+    key?: string,
   ): void => {
-    if (words.length > 0) groups.push({ words, quality: quality * reading.quality, match: as });
+    if (words.length > 0) groups.push(newGroup(index, words, quality * reading.quality, as, key));
   };
   if (match === 'partOfSku') {
     add(dictionary.grams.startingWith(text), Quality.startOfSku, match);
@@ -69,7 +83,7 @@ export function groupsOf(dictionary: Dictionary, reading: Reading & { text: stri
     return groups;
   }
   const exact = dictionary.find(text);
-  if (exact) add([exact], 1);
+  if (exact) add([exact], 1, 'whole', `is ${text}`);
   if (text.startsWith(KEY_MARK)) return groups;
   const { same, kin } = wholeWords(dictionary, text);
   add(same, Quality.otherSpelling);
@@ -81,10 +95,16 @@ export function groupsOf(dictionary: Dictionary, reading: Reading & { text: stri
     dictionary.grams.startingWith(text),
     isNumber || text.length === 1 ? Quality.numberStart : Quality.wordStart,
     'part',
+    `starts ${text}`,
   );
   if (match === 'part' && text.length > 1) {
     const inWord = text.length < SHORTEST_IN_COMPOUND ? Quality.insideWord : Quality.insideCompound;
-    add(dictionary.grams.holding(text), isNumber ? Quality.insideNumber : inWord, 'part');
+    add(
+      dictionary.grams.holding(text),
+      isNumber ? Quality.insideNumber : inWord,
+      'part',
+      `holds ${text}`,
+    );
     const singular = germanSingularOf(text);
     if (singular) add(compoundsOf(dictionary, singular), Quality.insideCompound, 'part');
   }

@@ -1,4 +1,4 @@
-type Column = Uint8Array | Int32Array | Float32Array | Float64Array;
+type Column = Uint8Array | Uint16Array | Int32Array | Float32Array | Float64Array;
 
 /** The column itself if it has room for `length` values, or else a larger copy. */
 export function withRoom<Values extends Column>(column: Values, length: number): Values {

@@ -1,5 +1,6 @@
+import { Flag } from './flags';
 import { withRoom } from './IntLists';
-import { brandAt, categoryAt, Flag, flagsAt } from './traits';
+import type { Traits } from './Traits';
 
 /** Counts the products that are not archived, so that the first screen need not. */
 export class OnSale {
@@ -8,9 +9,9 @@ export class OnSale {
   brands = new Int32Array(0);
   categories = new Int32Array(0);
 
-  count(traits: Int32Array, slot: number, change: 1 | -1): void {
-    if (flagsAt(traits, slot) & Flag.archived) return;
-    const [brand, category] = [brandAt(traits, slot), categoryAt(traits, slot)];
+  count(traits: Traits, slot: number, change: 1 | -1): void {
+    if (traits.flagsAt(slot) & Flag.archived) return;
+    const [brand, category] = [traits.brands[slot], traits.categories[slot]];
     this.brands = withRoom(this.brands, brand + 1);
     this.categories = withRoom(this.categories, category + 1);
     this.total += change;

@@ -1,5 +1,5 @@
 import type { Money } from '@b2b/domain';
-import { Flag } from './traits';
+import { Flag } from './flags';
 import { withRoom } from './IntLists';
 
 /** What one company's own prices and orders add to the catalogue, by slot. */

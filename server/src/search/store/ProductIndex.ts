@@ -2,11 +2,12 @@ import { type Category, skuKeyOf, type StockState } from '@b2b/domain';
 import { skuWordOf } from '../text/productWords';
 import { BrandTable } from './BrandTable';
 import { CategoryTree } from './CategoryTree';
+import { Flag, stockFlags } from './flags';
 import { withRoom } from './IntLists';
 import { NameOrder } from './NameOrder';
 import { OnSale } from './OnSale';
 import { type ProductTexts, readTexts } from './readTexts';
-import { brandAt, categoryAt, Flag, flagsAt, stockFlags, writeFlags, writeTraits } from './traits';
+import { Traits } from './Traits';
 import { WordIndex } from './WordIndex';
 
 export interface IndexedProduct {
@@ -42,7 +43,7 @@ export class ProductIndex {
   readonly onSale = new OnSale();
   readonly seqs: number[] = [];
   readonly cards: string[] = [];
-  traits = new Int32Array(0);
+  readonly traits = new Traits();
   listPrices = new Float64Array(0);
   /** By `seq`: the slot plus one. */
   private slots = new Int32Array(0);
@@ -65,7 +66,6 @@ export class ProductIndex {
 
   /** Adds or replaces products, none of them twice. Their texts may have been read elsewhere. */
   upsert(products: readonly IndexedProduct[], read = readTexts(this.textsOf(products))): void {
-    this.traits = withRoom(this.traits, 2 * (this.size + products.length));
     this.listPrices = withRoom(this.listPrices, this.size + products.length);
     const slots = products.map((product, at) => {
       const slot = this.slotOf(product.seq) ?? this.size;
@@ -83,20 +83,20 @@ export class ProductIndex {
   }
 
   isArchived(slot: number): boolean {
-    return (flagsAt(this.traits, slot) & Flag.archived) !== 0;
+    return (this.traits.flagsAt(slot) & Flag.archived) !== 0;
   }
 
   setStockState(seq: number, state: StockState): void {
     const slot = this.slotOf(seq);
     if (slot === undefined) return;
-    writeFlags(this.traits, slot, (flagsAt(this.traits, slot) & Flag.archived) | stockFlags[state]);
+    this.traits.setFlags(slot, (this.traits.flagsAt(slot) & Flag.archived) | stockFlags[state]);
   }
 
   /** Takes the whole tree, and returns the products that must be upserted for their new path. */
   replaceCategories(categories: readonly Category[]): number[] {
     const changed = new Set(this.categories.replace(categories));
     if (changed.size === 0) return [];
-    return this.seqs.filter((_, slot) => changed.has(categoryAt(this.traits, slot)));
+    return this.seqs.filter((_, slot) => changed.has(this.traits.categories[slot]));
   }
 
   findSku(sku: string): SkuMatches {
@@ -109,10 +109,10 @@ export class ProductIndex {
 
   private writeColumns(slot: number, product: IndexedProduct, nameLength: number): void {
     const brandCode = this.brands.take(product.brand);
-    this.brands.release(brandAt(this.traits, slot));
+    if (slot < this.size) this.brands.release(this.traits.brands[slot]);
     const categoryCode = this.categories.find(product.categoryId)?.code ?? 0;
     const flags = stockFlags[product.stockState] | (product.archived ? Flag.archived : 0);
-    writeTraits(this.traits, slot, { flags, brandCode, categoryCode, nameLength });
+    this.traits.set(slot, flags, nameLength, brandCode, categoryCode);
     this.slots = withRoom(this.slots, product.seq + 1);
     this.slots[product.seq] = slot + 1;
     this.seqs[slot] = product.seq;

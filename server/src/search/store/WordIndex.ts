@@ -1,6 +1,7 @@
 import { Place } from '../text/productWords';
 import { Dictionary } from './Dictionary';
 import { IntLists, snug } from './IntLists';
+import { KeptColumns } from './KeptColumns';
 import { Neighbours } from './Neighbours';
 import {
   isAtomToken,
@@ -13,6 +14,12 @@ import {
 } from './packed';
 import type { ReadTexts } from './readTexts';
 
+/** Some words, and how many postings they have together. */
+export interface WordList {
+  words: ArrayLike<number>;
+  postings: number;
+}
+
 const MOST_REMEMBERED = 10_000;
 
 /** Which products hold each word, and which words each product holds. */
@@ -23,6 +30,7 @@ export class WordIndex {
   /** By slot: the product's words in order. */
   readonly tokens = new IntLists(64, snug);
   readonly neighbours = new Neighbours();
+  readonly columns = new KeptColumns();
   private readonly remembered = new Map<string, unknown>();
 
   /** Keeps a look-up until the next write: each keystroke repeats the words typed before it. */
@@ -36,11 +44,11 @@ export class WordIndex {
     return found;
   }
 
-  postingCount(words: ArrayLike<number>): number {
+  listOf(words: ArrayLike<number>): WordList {
     const { lengths } = this.postings;
-    let count = 0;
-    for (let at = 0; at < words.length; at++) count += lengths[words[at]];
-    return count;
+    let postings = 0;
+    for (let at = 0; at < words.length; at++) postings += lengths[words[at]];
+    return { words, postings };
   }
 
   /** The products that have one of these words as their whole SKU. */
@@ -58,6 +66,7 @@ export class WordIndex {
   /** Replaces the words of these slots. Each posting list is swept once for the whole batch. */
   write(slots: readonly number[], read: ReadTexts): void {
     this.remembered.clear();
+    this.columns.clear();
     const numbers = read.words.map(text => this.dictionary.enter(text));
     const tokens = read.tokens.map(token => renumbered(token, numbers));
     const changed = slots

@@ -28,7 +28,7 @@ export const countsAsWord = ({ kind }: Term): boolean => kind !== 'filler' && ki
 const MAX_TERMS = 24;
 const MAX_PHRASES = 2;
 /** What a number is worth without the unit or the other side that was typed with it. */
-export const OUT_OF_SIZE = 0.55;
+const OUT_OF_SIZE = 0.55;
 const ONE_SIDE = 0.8;
 /** "12k" for 12,000. */
 const IN_THOUSANDS = 0.7;

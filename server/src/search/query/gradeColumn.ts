@@ -1,0 +1,41 @@
+import type { WordIndex } from '../store/WordIndex';
+import { emptySet, type Field } from './Field';
+import { gradeByPostings, higherOf, readingCost } from './grade';
+import { Scratch } from './Scratch';
+import type { WordGroup } from './wordGroups';
+
+// A few groups, such as the words that start with "s" or hold "in", reach much of the catalogue and
+// come up in query after query. Their grades are kept by slot until a product is next written.
+
+/** In postings for each product of the catalogue. */
+const LEAST_COST = 1 / 5;
+/** A column lasts, so it is filled even at this many times the cost of doing without. */
+const WORTH_OF_KEEPING = 4;
+
+const everyoneScratch = new Scratch(new Int32Array(0));
+
+/** Each product's grade for the group at a quality of 1, if keeping that beats `otherCost`. */
+export function columnOf(
+  index: WordIndex,
+  group: WordGroup,
+  field: Field,
+  otherCost: number,
+): Uint8Array | undefined {
+  const size = field.grades.length;
+  const cost = readingCost(group);
+  if (group.key === undefined || cost < size * LEAST_COST) return undefined;
+  const kept = index.columns.find(group.key);
+  if (kept || cost > otherCost * WORTH_OF_KEEPING) return kept;
+  const grades = index.columns.add(group.key, size);
+  const members = emptySet(everyoneScratch, size);
+  gradeByPostings(index, { ...group, quality: 1 }, { ...field, members, grades, isOpen: true });
+  return grades;
+}
+
+export function gradeByColumn(column: Uint8Array, quality: number, field: Field): void {
+  const { grades, slots, count } = field;
+  for (let at = 0; at < count; at++) {
+    const slot = slots[at];
+    grades[slot] = higherOf(grades[slot], (quality * column[slot]) | 0);
+  }
+}
