@@ -35,22 +35,19 @@ export function fieldOf(size: number, slots: Int32Array, count: number): Field {
   return { slots, count, members, grades: gradeScratch.sized(size), isOpen: false };
 }
 
-/**
- * Opens the field while `grade` runs, and then lists the products that joined. They come in slot
- * order, so that every later pass reads its columns from start to end.
- */
+/** Lets products join while `grade` runs. */
 export function admit(field: Field, grade: () => void): void {
-  const { members, slots } = field;
+  const { members, slots, count: earlierCount } = field;
   const earlier = earlierScratch.sized(members.length);
   earlier.set(members);
   field.isOpen = true;
   grade();
   field.isOpen = false;
-  let { count } = field;
-  for (let at = 0; at < members.length; at++) {
+  if (field.count - earlierCount < members.length / 2) return;
+  // In slot order, every later pass reads its columns from start to end, which is much quicker.
+  for (let at = 0, count = earlierCount; at < members.length; at++) {
     for (let joined = members[at] & ~earlier[at]; joined !== 0; joined &= joined - 1) {
       slots[count++] = 32 * at + 31 - Math.clz32(joined & -joined);
     }
   }
-  field.count = count;
 }

@@ -25,7 +25,8 @@ const missedWordScratch = new Scratch(new Uint8Array(0));
 const missedWeightScratch = new Scratch(new Float64Array(0));
 
 export function noMatches({ size }: ProductIndex): Matches {
-  return { count: 0, slots: slotScratch.sized(size), scores: scoreScratch.sized(size) };
+  // A field writes one slot past its end.
+  return { count: 0, slots: slotScratch.sized(size + 1), scores: scoreScratch.sized(size) };
 }
 
 /** By position in the field: what each product has missed so far, beside what it may miss. */

@@ -12,9 +12,9 @@ import type { WordGroup } from './wordGroups';
 export const FULL_GRADE = 200;
 
 /** Reading one product's words costs about as much as this many postings. */
-export const POSTINGS_PER_PRODUCT = 130;
+export const POSTINGS_PER_PRODUCT = 100;
 /** And finding a word's postings this many. */
-const POSTINGS_PER_WORD = 12;
+const POSTINGS_PER_WORD = 9;
 
 /** In postings. */
 export const readingCost = ({ words, postings }: WordList): number =>
@@ -48,16 +48,21 @@ const groupGrades = new Uint8Array(8);
 
 function gradeJoiners({ postings }: WordIndex, words: ArrayLike<number>, field: Field): void {
   const { values, starts, lengths } = postings;
-  const { grades, members } = field;
+  const { grades, members, slots } = field;
   const byPlace = groupGrades;
+  let { count } = field;
   for (let each = 0; each < words.length; each++) {
     for (let at = starts[words[each]], end = at + lengths[words[each]]; at < end; at++) {
       const posting = values[at];
       const slot = slotOfPosting(posting);
       grades[slot] = higherOf(grades[slot], byPlace[placeOfPosting(posting)]);
+      // Listed each time and counted only the first, again without a branch.
+      slots[count] = slot;
+      count += ~(members[slot >> 5] >> slot) & 1;
       include(members, slot);
     }
   }
+  field.count = count;
 }
 
 function gradeMembers({ postings }: WordIndex, words: ArrayLike<number>, field: Field): void {

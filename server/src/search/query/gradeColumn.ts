@@ -1,7 +1,7 @@
+import { placeOfPosting, slotOfPosting } from '../store/packed';
 import type { WordIndex } from '../store/WordIndex';
-import { emptySet, type Field } from './Field';
-import { gradeByPostings, higherOf, readingCost } from './grade';
-import { Scratch } from './Scratch';
+import type { Field } from './Field';
+import { gradeOf, higherOf, readingCost } from './grade';
 import type { WordGroup } from './wordGroups';
 
 // A few groups, such as the words that start with "s" or hold "in", reach much of the catalogue and
@@ -12,7 +12,16 @@ const LEAST_COST = 1 / 5;
 /** A column lasts, so it is filled even at this many times the cost of doing without. */
 const WORTH_OF_KEEPING = 4;
 
-const everyoneScratch = new Scratch(new Int32Array(0));
+function fill(column: Uint8Array, { postings }: WordIndex, { words }: WordGroup): Uint8Array {
+  const { values, starts, lengths } = postings;
+  for (let each = 0; each < words.length; each++) {
+    for (let at = starts[words[each]], end = at + lengths[words[each]]; at < end; at++) {
+      const slot = slotOfPosting(values[at]);
+      column[slot] = higherOf(column[slot], gradeOf(1, placeOfPosting(values[at])));
+    }
+  }
+  return column;
+}
 
 /** Each product's grade for the group at a quality of 1, if keeping that beats `otherCost`. */
 export function columnOf(
@@ -26,10 +35,7 @@ export function columnOf(
   if (group.key === undefined || cost < size * LEAST_COST) return undefined;
   const kept = index.columns.find(group.key);
   if (kept || cost > otherCost * WORTH_OF_KEEPING) return kept;
-  const grades = index.columns.add(group.key, size);
-  const members = emptySet(everyoneScratch, size);
-  gradeByPostings(index, { ...group, quality: 1 }, { ...field, members, grades, isOpen: true });
-  return grades;
+  return fill(index.columns.add(group.key, size), index, group);
 }
 
 export function gradeByColumn(column: Uint8Array, quality: number, field: Field): void {

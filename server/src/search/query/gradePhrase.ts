@@ -40,6 +40,7 @@ function gradePhraseIn({ tokens }: WordIndex, phrase: Phrase, slot: number, fiel
     const grade = phraseGradeAt(values, at, end, phrase);
     if (grade <= grades[slot]) continue;
     grades[slot] = grade;
+    if (!holds(members, slot)) field.slots[field.count++] = slot;
     include(members, slot);
   }
 }

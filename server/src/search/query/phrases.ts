@@ -15,8 +15,6 @@ export interface Phrase {
 }
 
 const LONGEST_JOINED_WORD = 30;
-/** Ruling out this many last words costs about as much as reading one product. */
-const WORDS_PER_PRODUCT = 8;
 
 /** The last words that some product may have after the leading ones. */
 function possibleEnds(
@@ -44,11 +42,14 @@ function newPhrase(
   if (lastWords.length === 0) return [];
   const { lengths } = index.postings;
   const rarest = leading.reduce((best, word) => (lengths[word] < lengths[best] ? word : best));
-  const [front, back] = [index.listOf([rarest]), index.listOf(lastWords)];
-  const mostUses = Math.min(front.postings, back.postings);
-  if (lastWords.length > front.postings * WORDS_PER_PRODUCT) {
-    return [{ leading, qualityOfLast, bestQuality: 1, anchors: front, partners: back, mostUses }];
+  const front = index.listOf([rarest]);
+  if (lastWords.length >= front.postings) {
+    // Even counting their postings would cost more than reading the front's.
+    const partners = { words: lastWords, postings: lastWords.length };
+    const mostUses = front.postings;
+    return [{ leading, qualityOfLast, bestQuality: 1, anchors: front, partners, mostUses }];
   }
+  const mostUses = Math.min(front.postings, index.listOf(lastWords).postings);
   const possible = possibleEnds(index, leading, lastWords);
   const bestQuality = possible.reduce((best, word) => Math.max(best, qualityOfLast(word)), 0);
   const ends = index.listOf(possible);
