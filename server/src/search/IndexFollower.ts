@@ -4,7 +4,6 @@ import type { ChangeEvent } from '../database/events';
 import type { Queryable } from '../database/types';
 import { readProductsAfter, readProductsBy, readStockStates } from './reads';
 import { type IndexedProduct, ProductIndex } from './store/ProductIndex';
-import { readTexts } from './store/readTexts';
 import { ReaderThreads } from './threads/ReaderThreads';
 import { Turns } from './Turns';
 
@@ -122,8 +121,7 @@ export class IndexFollower {
       if (products.some(({ categoryId }) => categoryId && !index.categories.find(categoryId))) {
         for (const seq of await this.writes.take(() => this.replaceTree())) moved.push(seq);
       }
-      const texts = index.textsOf(products);
-      const read = products.length < BATCH_SIZE ? () => readTexts(texts) : threads.send(texts);
+      const read = threads.send(index.textsOf(products));
       underWay.push(this.writes.take(async () => index.upsert(products, await read())));
       return true;
     };

@@ -7,6 +7,7 @@ import { Dictionary } from '../../src/search/store/Dictionary';
 import { sortNameOf } from '../../src/search/store/NameOrder';
 import { Overlay } from '../../src/search/store/Overlay';
 import { type IndexedProduct, ProductIndex } from '../../src/search/store/ProductIndex';
+import { Traits } from '../../src/search/store/Traits';
 import { isSlipsApart } from '../../src/search/text/slips';
 import { plainRequest, shopOf } from './shop';
 
@@ -199,6 +200,31 @@ it('matches, totals and counts as a brute-force reading does, through edits and 
     }),
     { seed: 3, numRuns: 100 },
   );
+});
+
+it('orders matches alike, whatever was searched before', () => {
+  const words = fc.string({ unit: fc.constantFrom(...'abcdefgh'), minLength: 2, maxLength: 9 });
+  const names = fc.sample(fc.array(words, { minLength: 3, maxLength: 8 }), {
+    seed: 3,
+    numRuns: 300,
+  });
+  const { index, find } = shopOf(...names.map(name => name.join(' ')));
+  const parts = words.map(word => word.slice(0, 2));
+  const queries = fc
+    .sample(fc.tuple(parts, parts), { seed: 3, numRuns: 400 })
+    .map(q => q.join(' '));
+  const afresh = queries.map(q => {
+    index.words.columns.clear();
+    return find(q).slots;
+  });
+  expect(afresh.filter(slots => slots.length > 5).length).toBeGreaterThan(200);
+  expect(queries.map(q => find(q).slots)).toEqual(afresh);
+});
+
+it('keeps the codes of more than 65,535 brands', () => {
+  const traits = new Traits();
+  for (const [slot, brand] of [65_535, 65_536, 7].entries()) traits.set(slot, 0, 1, brand, 1);
+  expect([...traits.brands.subarray(0, 3)]).toEqual([65_535, 65_536, 7]);
 });
 
 it('takes any text as a name and finds it by that text', () => {

@@ -1,10 +1,13 @@
 import { on } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
-import type { ProductTexts, ReadTexts } from '../store/readTexts';
+import { type ProductTexts, type ReadTexts, readTexts } from '../store/readTexts';
 
 /** Two read faster than the main thread can index. */
-const THREADS = 2;
-/** The default would add a tenth to the server's memory, and no speed. */
+const THREADS = Math.min(2, availableParallelism() - 1);
+/** Fewer are read sooner than a thread starts. */
+const FEWEST_PRODUCTS = 1000;
+/** The default takes more memory, and is no quicker. */
 const resourceLimits = { maxYoungGenerationSizeMb: 4 };
 
 interface Reader {
@@ -17,13 +20,14 @@ function startReader(): Reader {
   return { thread, replies: on(thread, 'message') };
 }
 
-/** Runs `readTexts` on other cores. The threads start when they are first needed. */
+/** Runs `readTexts` on spare cores. The threads start when they are first needed. */
 export class ReaderThreads {
   private readonly readers: Reader[] = [];
   private sent = 0;
 
   /** Starts the reading, and returns how to fetch it. Readings are fetched in the order sent. */
   send(texts: ProductTexts): () => Promise<ReadTexts> {
+    if (THREADS === 0 || texts.names.length < FEWEST_PRODUCTS) return async () => readTexts(texts);
     const { thread, replies } = (this.readers[this.sent++ % THREADS] ??= startReader());
     thread.postMessage(texts);
     return async () => {
