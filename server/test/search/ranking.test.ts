@@ -32,6 +32,11 @@ it.each([
   expect(shopOf(worse, better).find(typed).items).toEqual([better, worse]);
 });
 
+it('puts shorter names first, among very long ones too', () => {
+  const names = [140, 70, 40, 22, 3].map(words => `${'a '.repeat(words)}cable`);
+  expect(shopOf(...names).find('cable').items).toEqual(names.toReversed());
+});
+
 it('puts the name above the category, and the noun that the category confirms above both', () => {
   const { find } = shopOf(
     { name: 'Chuck', categoryId: 'Drills' },

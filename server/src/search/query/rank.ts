@@ -2,7 +2,7 @@ import { type ProductSort, skuKeyOf } from '@b2b/domain';
 import { ALL_FLAGS, Flag } from '../store/flags';
 import type { Overlay } from '../store/Overlay';
 import type { ProductIndex, SkuMatches } from '../store/ProductIndex';
-import { flagsIn, LONGEST_NAME, nameLengthIn } from '../store/Traits';
+import { flagsIn, nameLengthIn, nameLengths } from '../store/Traits';
 import type { ParsedQuery } from '../text/queryTerms';
 import { rewardCloseness } from './closeness';
 import type { Matches } from './gather';
@@ -13,10 +13,7 @@ import { bestOf, firstOf, orderOf } from './top';
 /** Closeness is judged for this many of the best matches, whichever page is asked for. */
 const CLOSENESS_WINDOW = 120;
 
-const lengthPenalty = Float64Array.from(
-  { length: LONGEST_NAME + 1 },
-  (_, words) => 0.07 * Math.log(3 + words),
-);
+const lengthPenalty = Float64Array.from(nameLengths, words => 0.07 * Math.log(3 + words));
 
 /** By flags. Together they are worth a few words of name length, so they only break near ties. */
 const preference = Float64Array.from(

@@ -4,10 +4,11 @@ type Codes = Uint16Array | Int32Array;
 
 const FLAG_BITS = 3;
 const FLAG_MASK = (1 << FLAG_BITS) - 1;
-/** In typed words. A longer name counts as this long. */
-export const LONGEST_NAME = 31;
+/** The 32 lengths that a mark tells apart, in typed words. Others are rounded down. */
+export const nameLengths = [...Array(21).keys(), 23, 26, 29, 32, 36, 40, 45, 50, 60, 75, 100];
 
 export const flagsIn = (mark: number): number => mark & FLAG_MASK;
+/** As a position in `nameLengths`. */
 export const nameLengthIn = (mark: number): number => mark >> FLAG_BITS;
 
 function withCode(column: Codes, slot: number, code: number): Codes {
@@ -37,7 +38,8 @@ export class Traits {
 
   set(slot: number, flags: number, nameLength: number, brand: number, category: number): void {
     this.marks = withRoom(this.marks, slot + 1);
-    this.marks[slot] = (Math.min(nameLength, LONGEST_NAME) << FLAG_BITS) | flags;
+    const rounded = nameLengths.findLastIndex(length => length <= nameLength);
+    this.marks[slot] = (rounded << FLAG_BITS) | flags;
     this.brands = withCode(this.brands, slot, brand);
     this.categories = withCode(this.categories, slot, category);
   }
