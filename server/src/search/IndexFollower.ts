@@ -24,9 +24,13 @@ function batchesOf<Key>(keys: Key[]): Key[][] {
 /** Keeps the index equal to the database: an event says what to read again. */
 export class IndexFollower {
   readonly index = new ProductIndex();
-  // The index is written in the order in which the database was read, so no older row wins.
+  // The index is written in the order in which the database was read, so no older row wins. A turn
+  // to write is therefore taken only from within a turn to read, and never the other way round.
   private readonly reads = new Turns();
   private readonly writes = new Turns();
+  private readonly moves = new Turns();
+  /** By `seq`: the products whose category path has changed since they were read. */
+  private moved: number[] = [];
   private isBehind = true;
   private catchingUp: Promise<void> | undefined;
 
@@ -81,11 +85,14 @@ export class IndexFollower {
   }
 
   private async readTree(): Promise<void> {
-    await this.readProducts('seq', await this.alone(() => this.replaceTree()));
+    await this.alone(() => this.replaceTree());
+    // An earlier reading of the tree may have seen this change too, and still be at its products.
+    await this.moves.take(() => this.readProducts('seq', this.moved.splice(0)));
   }
 
-  private async replaceTree(): Promise<number[]> {
-    return this.index.replaceCategories(await readCategories(this.db));
+  private async replaceTree(): Promise<void> {
+    const moved = this.index.replaceCategories(await readCategories(this.db));
+    this.moved = this.moved.concat(moved);
   }
 
   private async readProducts(column: 'id' | 'seq', keys: (string | number)[]): Promise<void> {
@@ -113,13 +120,12 @@ export class IndexFollower {
     const { index } = this;
     const threads = new ReaderThreads();
     const underWay: Promise<void>[] = [];
-    const moved: number[] = [];
     const startBatch = async (): Promise<boolean> => {
       const products = await nextBatch();
       if (!products) return false;
       // Another process may have made a product's category, whose event is still on the way.
       if (products.some(({ categoryId }) => categoryId && !index.categories.find(categoryId))) {
-        for (const seq of await this.writes.take(() => this.replaceTree())) moved.push(seq);
+        await this.writes.take(() => this.replaceTree());
       }
       const read = threads.send(index.textsOf(products));
       underWay.push(this.writes.take(async () => index.upsert(products, await read())));
@@ -137,6 +143,5 @@ export class IndexFollower {
     }
     // Or else the next search would.
     index.nameOrder.settle();
-    await this.readProducts('seq', moved);
   }
 }

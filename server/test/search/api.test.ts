@@ -2,8 +2,12 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { ClientRequest } from '../../src/client/apiClient';
+import { IndexFollower } from '../../src/search/IndexFollower';
+import { search } from '../../src/search/query/search';
+import { NO_OVERLAY } from '../../src/search/store/Overlay';
 import { inDays, type Person } from '../support/people';
 import { startSite, travelTo } from '../support/site';
+import { plainRequest } from './shop';
 
 let site: Awaited<ReturnType<typeof startSite>>;
 let staff: Person;
@@ -124,6 +128,21 @@ describe('the next search after a change', () => {
       { ...garden, count: 1 },
       { ...saws, parentId: garden.id, count: 1 },
     ]);
+  });
+
+  it('has a renamed category whose products an earlier event is still reading', async () => {
+    const rows = Array.from({ length: 3500 }, (_, at) => `K${at},Bow,Tools,1.00`);
+    const file = ['sku,name,category,listPrice', ...rows].join('\n');
+    await staff.call('importProducts', { body: {}, file });
+    const { db } = site.server;
+    const follower = new IndexFollower(db);
+    await follower.catchUp();
+    await db.transact(tx => tx.query.updateTable('categories').set({ name: 'Saws' }).execute());
+    const earlier = follower.follow([{ type: 'categories_changed' }]);
+    await follower.follow([{ type: 'categories_changed' }]);
+    const { total } = search(follower.index, { ...plainRequest, q: 'saws' }, NO_OVERLAY);
+    await earlier;
+    expect(total).toBe(3500);
   });
 
   it("has a product's category before the event of another process that made it", async () => {

@@ -30,11 +30,15 @@ export class ReaderThreads {
     if (THREADS === 0 || texts.names.length < FEWEST_PRODUCTS) return async () => readTexts(texts);
     const { thread, replies } = (this.readers[this.sent++ % THREADS] ??= startReader());
     thread.postMessage(texts);
-    return async () => {
-      const reply = await replies.next();
-      if (reply.done) throw new Error('A reader thread has failed');
-      return reply.value[0];
-    };
+    return () =>
+      replies.next().then(
+        ({ done, value }) => (done ? readTexts(texts) : value[0]),
+        error => {
+          // An upgrade may have taken the thread's file away. Search must not stop for that.
+          process.emitWarning(`Indexing goes on without a failed thread: ${error}`);
+          return readTexts(texts);
+        },
+      );
   }
 
   stop(): void {
