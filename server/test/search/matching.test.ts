@@ -97,6 +97,8 @@ it.each([
   ['single handle', '1-Handle tap'],
   ['4x8 panel', 'Panel 48 in. x 96 in.'],
   ['12000btu', 'Heater 12,000 BTU'],
+  ['1 and 1/2 pipe', 'Pipe 1½"'],
+  ['8mm bolt 40mm', 'Hex bolt M8 × 40'],
   ['bosch drill', 'Drill'],
   ['power tools', 'Drill'],
   ['drill tools', 'Drill'],
@@ -177,6 +179,10 @@ describe('a word that matches nothing', () => {
     expect(shop.find('aerator').total).toBe(0);
   });
 
+  it.each(['number 8 screw', 'half screw'])('stays in %s, where it goes with a size', typed => {
+    expect(shopOf('Lumber screw #8', 'Hall screw').find(typed).correctedQuery).toBeNull();
+  });
+
   it('stays if it is a number, or two slips from a short word', () => {
     expect(find('seal 0453').correctedQuery).toBeNull();
     expect(find('vulvo').correctedQuery).toBeNull();
@@ -210,6 +216,12 @@ describe('similar products', () => {
     ['bathroom vanity', 'Modern white bath vanity', 'Oak vanity'],
     ['ryobi18v drill', 'Ryobi cordless drill, 18-Volt', 'Hand drill'],
     ['cannon camera', 'Canon compact digital camera', 'Toy camera'],
+    ['outlet wht', 'Duplex outlet in white', 'Ivory outlet'],
+    ['double pole breaker', 'Slim two-pole breaker', 'One-pole breaker'],
+    ['40g heater', 'Tall heater 40 gal.', 'Heater 30 gal.'],
+    ['3/4 plywood', 'Sanded plywood 23/32 in.', 'Plywood 1/4 in.'],
+    ['tape 2 inch', 'Blue tape 1.88 in.', 'Tape 0.94 in.'],
+    ['hose 20 m', 'Garden hose 21 m', 'Hose 23 m'],
   ])('are ordered by a looser reading of %s', (typed, better, worse) => {
     const { similar } = shopOf(worse, better, 'Confetti cannon').find(typed);
     expect(similar[0]).toBe(better);

@@ -46,6 +46,12 @@ it('puts the name above the category, and the noun that the category confirms ab
   expect(find('drill').items).toEqual(['Cordless combi drill', 'Toy drill', 'Chuck']);
 });
 
+it("does not take a word of the brand for the name's noun", () => {
+  const names = ['Acme Pipe 1 in. plain end pipe', 'Acme Pipe 1 in. tee'];
+  const { find } = shopOf(...names.map(name => ({ name, brand: 'Acme Pipe' })));
+  expect(find('pipe').items).toEqual(names);
+});
+
 it('puts SKU prefixes first only if the query has a digit', () => {
   const { find } = shopOf({ sku: 'CAP12-X', name: 'Long blanking plug' }, 'Cap12', 'Cap');
   expect(find('cap12').items[0]).toBe('Long blanking plug');

@@ -2,6 +2,7 @@ import { foldText } from '@b2b/domain';
 import type { Dictionary } from '../store/Dictionary';
 import type { ProductIndex } from '../store/ProductIndex';
 import { slotOfPosting } from '../store/packed';
+import { speaksOfNumber } from '../text/meaning';
 import { countsAsWord, parseQuery } from '../text/queryTerms';
 import { isSlipsApart } from '../text/slips';
 import { gather, keepMatches } from './gather';
@@ -174,6 +175,7 @@ export function correctQuery(
     each =>
       each.term.kind === 'word' &&
       each.term.text.length >= SHORTEST_WORD &&
+      !speaksOfNumber(each.term.text) &&
       !isKnown(index, each, isVisible),
   );
   if (misspelt.length === 0) return null;

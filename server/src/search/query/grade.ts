@@ -44,12 +44,14 @@ export const highestGrade = (quality: number): number => gradeOf(quality, Place.
 export const higherOf = (one: number, other: number): number =>
   one - ((one - other) & ((one - other) >> 31));
 
-const groupGrades = new Uint8Array(8);
-
-function gradeJoiners({ postings }: WordIndex, words: ArrayLike<number>, field: Field): void {
+function gradeJoiners(
+  { postings }: WordIndex,
+  words: ArrayLike<number>,
+  byPlace: Uint8Array,
+  field: Field,
+): void {
   const { values, starts, lengths } = postings;
   const { grades, members, slots } = field;
-  const byPlace = groupGrades;
   let { count } = field;
   for (let each = 0; each < words.length; each++) {
     for (let at = starts[words[each]], end = at + lengths[words[each]]; at < end; at++) {
@@ -65,10 +67,14 @@ function gradeJoiners({ postings }: WordIndex, words: ArrayLike<number>, field: 
   field.count = count;
 }
 
-function gradeMembers({ postings }: WordIndex, words: ArrayLike<number>, field: Field): void {
+function gradeMembers(
+  { postings }: WordIndex,
+  words: ArrayLike<number>,
+  byPlace: Uint8Array,
+  field: Field,
+): void {
   const { values, starts, lengths } = postings;
   const { grades, members } = field;
-  const byPlace = groupGrades;
   for (let each = 0; each < words.length; each++) {
     for (let at = starts[words[each]], end = at + lengths[words[each]]; at < end; at++) {
       const slot = slotOfPosting(values[at]);
@@ -79,13 +85,15 @@ function gradeMembers({ postings }: WordIndex, words: ArrayLike<number>, field: 
   }
 }
 
+const groupGrades = new Uint8Array(8);
+
 export function gradeByPostings(index: WordIndex, group: WordGroup, field: Field): void {
   const onlyInSku = group.match === 'partOfSku';
   for (let place = 0; place < 8; place++) {
     groupGrades[place] = onlyInSku && place !== Place.sku ? 0 : gradeOf(group.quality, place);
   }
-  if (field.isOpen) gradeJoiners(index, group.words, field);
-  else gradeMembers(index, group.words, field);
+  if (field.isOpen) gradeJoiners(index, group.words, groupGrades, field);
+  else gradeMembers(index, group.words, groupGrades, field);
 }
 
 const groupScratch = new Scratch(new Uint8Array(0));

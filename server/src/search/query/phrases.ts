@@ -44,7 +44,7 @@ function newPhrase(
   const rarest = leading.reduce((best, word) => (lengths[word] < lengths[best] ? word : best));
   const front = index.listOf([rarest]);
   if (lastWords.length >= front.postings) {
-    // Even counting their postings would cost more than reading the front's.
+    // Each has at least one posting. Counting them all would cost more than reading the front's.
     const partners = { words: lastWords, postings: lastWords.length };
     const mostUses = front.postings;
     return [{ leading, qualityOfLast, bestQuality: 1, anchors: front, partners, mostUses }];

@@ -9,7 +9,7 @@ export interface WordGroup extends WordList {
   quality: number;
   /** `part` if the words merely hold the term, and `partOfSku` if that counts only in a SKU. */
   match: 'whole' | 'part' | 'partOfSku';
-  /** Names the words, if other searches may come by the same ones. */
+  /** Under one key the words are always the same, until the index is next written. */
   key: string | undefined;
 }
 

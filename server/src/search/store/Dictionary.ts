@@ -52,10 +52,11 @@ export class Dictionary {
     this.numbers.add(word);
     this.lengths = withRoom(this.lengths, word + 1);
     this.lengths[word] = Math.min(text.length, 255);
-    if (text.startsWith(KEY_MARK)) return word;
-    this.grams.add(word);
+    if (!text.startsWith(KEY_MARK)) this.grams.add(word);
     const meaning = meaningOf(text);
-    if (meaning) this.byMeaning.set(meaning, [...this.withMeaning(meaning), word]);
+    const kin = meaning && this.byMeaning.get(meaning);
+    if (kin) kin.push(word);
+    else if (meaning) this.byMeaning.set(meaning, [word]);
     if (isSpelling(text)) {
       this.spellings.push(text.length, word);
       this.spellingLetters.push(text.length, lettersOf(text));
@@ -72,11 +73,12 @@ export class Dictionary {
       this.spellingLetters.retain(length, () => !words.has(spellings[at++]));
       this.spellings.retain(length, word => !words.has(word));
     }
-    for (const word of words) {
-      const meaning = meaningOf(this.texts[word]) ?? '';
-      const kin = this.withMeaning(meaning).filter(other => other !== word);
+    for (const meaning of new Set([...words].map(word => meaningOf(this.texts[word]) ?? ''))) {
+      const kin = this.withMeaning(meaning).filter(word => !words.has(word));
       if (kin.length > 0) this.byMeaning.set(meaning, kin);
       else this.byMeaning.delete(meaning);
+    }
+    for (const word of words) {
       this.numbers.remove(word);
       this.texts[word] = '';
       this.freeIds.push(word);
@@ -87,21 +89,26 @@ export class Dictionary {
     return this.byMeaning.get(meaning) ?? [];
   }
 
+  /** The words of these lengths that hold every letter of a text, and perhaps a few that don't. */
+  withLettersOf(text: string, shortest: number, longest: number): number[] {
+    const typed = lettersOf(text);
+    return this.sift(shortest, longest, letters => (typed & ~letters) === 0);
+  }
+
   /** The words that their length and letters do not rule out as being this many slips away. */
   lookalikesOf(text: string, slips: number): number[] {
     const typed = lettersOf(text);
+    const isNear = (letters: number): boolean =>
+      hasAtMostBits(letters & ~typed, slips) && hasAtMostBits(typed & ~letters, slips);
+    return this.sift(text.length - slips, text.length + slips, isNear);
+  }
+
+  private sift(shortest: number, longest: number, passes: (letters: number) => boolean): number[] {
     const found: number[] = [];
-    for (let length = text.length - slips; length <= text.length + slips; length++) {
+    for (let length = shortest; length <= longest; length++) {
       const words = this.spellings.get(length);
       const letters = this.spellingLetters.get(length);
-      for (let at = 0; at < words.length; at++) {
-        if (
-          hasAtMostBits(letters[at] & ~typed, slips) &&
-          hasAtMostBits(typed & ~letters[at], slips)
-        ) {
-          found.push(words[at]);
-        }
-      }
+      for (let at = 0; at < words.length; at++) if (passes(letters[at])) found.push(words[at]);
     }
     return found;
   }

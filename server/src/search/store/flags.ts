@@ -12,7 +12,7 @@ export const Flag = {
   bought: 16,
   listed: 32,
 } as const;
-export const ALL_FLAGS = 63;
+export const ALL_FLAGS = Object.values(Flag).reduce<number>((all, flag) => all | flag, 0);
 
 export const stockFlags: Record<StockState, number> = {
   in_stock: Flag.inStock,

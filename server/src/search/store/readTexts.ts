@@ -1,3 +1,5 @@
+import { foldText } from '@b2b/domain';
+import { readChunks } from '../text/atoms';
 import {
   kindsIn,
   labelWords,
@@ -45,9 +47,10 @@ export function readTexts({ names, skus, brands, paths }: ProductTexts): ReadTex
   const numberOf = oncePerKey((text: string) => words.push(text) - 1);
   const toToken = ({ text, place, isAtom }: PlacedWord): number =>
     tokenOf(numberOf(text), place, isAtom);
-  const readBrand = oncePerKey((brand: string) =>
-    brand ? labelWords(brand, Place.brand).map(toToken) : [],
-  );
+  const readBrand = oncePerKey((brand: string) => ({
+    tokens: brand ? labelWords(brand, Place.brand).map(toToken) : [],
+    chunks: readChunks(foldText(brand)),
+  }));
   const readStep = oncePerKey((name: string) => labelWords(name, Place.category).map(toToken));
   const readPath = oncePerKey((path: readonly string[]) => ({
     tokens: path.flatMap(readStep),
@@ -58,9 +61,10 @@ export function readTexts({ names, skus, brands, paths }: ProductTexts): ReadTex
   const starts = new Int32Array(names.length + 1);
   const nameLengths = names.map((text, at) => {
     const path = readPath(paths[at]);
-    const name = nameWords(text, path.kinds);
+    const brand = readBrand(brands[at]);
+    const name = nameWords(text, brand.chunks, path.kinds);
     for (const word of name.words) tokens.push(toToken(word));
-    for (const token of readBrand(brands[at])) tokens.push(token);
+    for (const token of brand.tokens) tokens.push(token);
     for (const token of path.tokens) tokens.push(token);
     for (const word of skuWords(skus[at])) tokens.push(toToken(word));
     starts[at + 1] = tokens.length;

@@ -10,6 +10,8 @@ export interface Atom {
   unit: Unit | undefined;
   /** On a number: the one before it in a size such as "2 x 4". */
   timesAfter: Atom | undefined;
+  /** On a number: whether it is the 8 of "M8". */
+  isThread: boolean;
 }
 
 const FRACTION = String.raw`(?:1/2|[12]/3|[13]/4|[1357]/8|\d\d?/(?:16|32|64))(?!\d)`;
@@ -33,7 +35,7 @@ function plainNumber(written: string): string {
 }
 
 function newAtom(text: string, kind: Atom['kind'], gap: string): Atom {
-  return { text, kind, gap, unit: undefined, timesAfter: undefined };
+  return { text, kind, gap, unit: undefined, timesAfter: undefined, isThread: false };
 }
 
 export function splitAtoms(folded: string): Atom[] {
@@ -69,6 +71,7 @@ function markSizes(atoms: Atom[]): void {
   for (let at = 0; at < atoms.length - 1; at++) {
     const number = atoms[at];
     if (number.kind !== 'number' || continuesCode(atoms, at)) continue;
+    number.isThread = number.gap === '' && atoms[at - 1].text === 'm';
     let next = at + 1;
     number.unit = units.get(atoms[next].text);
     if (number.unit) atoms[next++].kind = 'unit';

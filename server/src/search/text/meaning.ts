@@ -1,5 +1,5 @@
 import { stemmer } from 'stemmer';
-import { valueOf } from './units';
+import { bandOf, KEY_MARK, valueOf } from './units';
 
 /** Spellings of one word that no stemmer joins. The first of each stands for the rest. */
 const variants = [
@@ -84,8 +84,9 @@ function meaningOfLetters(word: string): string {
   return meaning;
 }
 
-/** What a word has in common with its plural and its other spellings, if it can have any. */
+/** What a word has in common with its plural and its other spellings, and a size with near ones. */
 export function meaningOf(word: string): string | undefined {
+  if (word.startsWith(KEY_MARK)) return bandOf(word);
   if (/^[a-z]{2,30}$/.test(word)) return meaningOfLetters(word);
   return /^(?:[1-9]\d?|\d+\.\d+|(?:\d+-)?\d+\/\d+)$/.test(word) ? String(valueOf(word)) : undefined;
 }
@@ -118,6 +119,12 @@ export const fillerWords = new Set([
   ...'a an and by for from in of on or the to with'.split(' '),
   ...'aus der die das fur mit und'.split(' '),
 ]);
+
+const numberLabels = new Set('number size qty nummer grosse'.split(' '));
+
+/** Such a word goes with a size, and is no slip for "lumber" or "hall" in a catalogue that lacks it. */
+export const speaksOfNumber = (word: string): boolean =>
+  spelledNumbers.has(word) || numberLabels.has(word);
 
 /** How clothes are labelled. A lone letter is too common to match, so it only helps to order. */
 export const sizeLetters = new Map([

@@ -1,7 +1,7 @@
 import { bareText, foldText } from '@b2b/domain';
 import { type Atom, type Chunk, isSpelled, joinedText, readChunks, splitAtoms } from './atoms';
 import { detailWords, fillerWords, meaningOf } from './meaning';
-import { measureKey, pairKey } from './units';
+import { measureKey, MILLIMETRE, pairKey } from './units';
 
 /** Where in a product a word stands. It fits three bits, and up to `fragment` the better comes first. */
 export const Place = {
@@ -35,6 +35,10 @@ function addSizeKeys(words: PlacedWord[], number: Atom, place: Place): void {
   const add = (text: string): unknown => words.push({ text, place, isAtom: false });
   const { text, unit, timesAfter } = number;
   if (timesAfter) add(pairKey(timesAfter.text, text));
+  if (!unit && timesAfter?.isThread) {
+    add(measureKey(timesAfter.text, MILLIMETRE));
+    add(measureKey(text, MILLIMETRE));
+  }
   if (!unit) return;
   add(measureKey(text, unit));
   // In "24 x 36 in" the unit holds for both.
@@ -80,13 +84,21 @@ export function kindsIn(category: string): Set<string> {
   return new Set(labelWords(category, Place.category).map(({ text }) => senseOf(text)));
 }
 
+/** How many of a name's first chunks are its brand, whose "Pipe" in "Charlotte Pipe" is no noun. */
+function brandedChunks(chunks: Chunk[], brand: readonly Chunk[]): number {
+  const isBranded = brand.every(({ atoms }, at) => atoms[0].text === chunks[at]?.atoms[0].text);
+  return isBranded && brand.length < chunks.length ? brand.length : 0;
+}
+
 /** The words of a name, and how many typed words long it is. */
 export function nameWords(
   name: string,
+  brand: readonly Chunk[],
   kinds: ReadonlySet<string>,
 ): { words: PlacedWord[]; length: number } {
   const words: PlacedWord[] = [];
   const chunks = readChunks(foldText(name));
+  const branded = brandedChunks(chunks, brand);
   let inDetail = false;
   // As in "Faucet in Chrome (Valve Not Included)".
   let isPastHead = false;
@@ -95,7 +107,7 @@ export function nameWords(
     inDetail ||= at > 0 && detailWords.has(text);
     isPastHead ||= at > 0 && (inDetail || (text === 'in' && kind !== 'unit' && gap === ' '));
     let place: Place = inDetail ? Place.detail : Place.name;
-    if (!isPastHead && chunk.shape === 'words' && endsPhrase(chunks[at + 1])) {
+    if (at >= branded && !isPastHead && chunk.shape === 'words' && endsPhrase(chunks[at + 1])) {
       const noun = chunk.atoms[chunk.atoms.length - 1].text;
       place = kinds.has(senseOf(noun)) ? Place.kind : Place.head;
     }

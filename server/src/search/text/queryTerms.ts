@@ -36,6 +36,8 @@ const IN_THOUSANDS = 0.7;
 /** A semicolon, a comma outside a number, and the plural in "2x4s". */
 const UNSPOKEN = /;|,(?!\d)|(?<!\d),|(?<=(?:^|\s)\d\d?x\d\d?)'?s(?!\S)/g;
 
+const SPOKEN_FRACTION = /(?<=\d) (?:and|&) (?=\d\d?\/\d)/g;
+
 type TermsByAtom = Map<Atom, Term>;
 
 function newTerm(text: string, kind: Term['kind'], readings: Reading[]): Term {
@@ -191,7 +193,7 @@ export interface ParsedQuery {
 
 export function parseQuery(typed: string): ParsedQuery {
   const counted = typed.split(/\s+/, limits.queryWords).join(' ');
-  const chunks = readChunks(foldText(counted).replace(UNSPOKEN, ' '));
+  const chunks = readChunks(foldText(counted).replace(UNSPOKEN, ' ').replace(SPOKEN_FRACTION, ' '));
   const byAtom: TermsByAtom = new Map();
   const terms: Term[] = [];
   const atoms: Atom[] = [];

@@ -53,6 +53,9 @@ export const units = new Map<string, Unit>(
   ),
 );
 
+export const MILLIMETRE = units.get('mm') as Unit;
+export const INCH = units.get('in') as Unit;
+
 /** The value of "40", "0.75", "3/4" or "1-1/2". */
 export function valueOf(number: string): number {
   const slash = number.indexOf('/');
@@ -77,4 +80,16 @@ export function measureKey(number: string, { base, factor }: Unit): string {
 /** The same for "2x4" and "2 in. x 4 in.". */
 export function pairKey(first: string, second: string): string {
   return `${KEY_MARK}${rounded(valueOf(first))}x${rounded(valueOf(second))}`;
+}
+
+const MEASURE = new RegExp(`^${KEY_MARK}([\\d.]+)(\\D+)$`);
+/** Each band of sizes is this much above the last. */
+const BAND = 1.04;
+
+/** Names the band of near sizes that a measure's key is in, or the one `offset` bands from it. */
+export function bandOf(key: string, offset = 0): string | undefined {
+  const [, value, base] = MEASURE.exec(key) ?? [];
+  return (
+    base && `${KEY_MARK}${base} ${Math.round(Math.log(Number(value)) / Math.log(BAND)) + offset}`
+  );
 }
