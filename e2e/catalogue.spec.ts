@@ -223,3 +223,14 @@ test.describe('with a range of products', () => {
     await expect(quantity(page, 'zirconia ferrule')).toHaveValue('5');
   });
 });
+
+test.describe('with a mouse', () => {
+  test.use({ hasTouch: false });
+
+  test('every filter chip is in sight', async ({ page, openAs, staff, customer }) => {
+    await importRange(staff);
+    await openAs(customer.buyer, 'catalogue');
+    await expect(button(page, 'Bought before')).toBeInViewport({ ratio: 1 });
+    await expectAccessible(page, 'catalogue-with-a-mouse');
+  });
+});

@@ -15,10 +15,12 @@ interface ProductImageProps {
 
 export function ProductImage({ uri, size, label, className }: ProductImageProps): ReactElement {
   const [failedUri, setFailedUri] = useState<string>();
+  const isShown = uri && uri !== failedUri;
   return (
     <View
       className={twMerge(
-        'items-center justify-center overflow-hidden rounded-xl bg-raised',
+        'items-center justify-center overflow-hidden rounded-xl',
+        isShown ? 'bg-mat' : 'bg-raised',
         size === undefined && 'aspect-square w-full rounded-2xl',
         className,
       )}
@@ -27,7 +29,7 @@ export function ProductImage({ uri, size, label, className }: ProductImageProps)
         ? { accessible: true, role: 'img', 'aria-label': label }
         : { 'aria-hidden': true })}
     >
-      {uri && uri !== failedUri ? (
+      {isShown ? (
         <Image
           source={{ uri }}
           resizeMode="contain"

@@ -1,0 +1,2 @@
+/** Whether the main pointer is a mouse, which cannot swipe. */
+export const pointsWithMouse = (): boolean => false;

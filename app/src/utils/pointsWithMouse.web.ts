@@ -1,0 +1,1 @@
+export const pointsWithMouse = (): boolean => window.matchMedia('(pointer: fine)').matches;
