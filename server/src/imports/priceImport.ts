@@ -1,8 +1,8 @@
 import { type ContractTerm, type Day, skuKeyOf } from '@b2b/domain';
+import { batchesOf } from '../batches';
 import type { Queryable, Transaction } from '../database/types';
 import { readTerms } from '../pricing/ownPrices';
 import { lockPriceList, priceListIdOf, type ProductTerm, saveTerms } from '../pricing/priceLists';
-import { batchesOf } from './batches';
 import { priceRules, type ValuesOf } from './columns';
 import type { ProblemList } from './ProblemList';
 import { readStored } from './productChanges';

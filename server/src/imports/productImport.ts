@@ -1,11 +1,11 @@
 import { skuKeyOf } from '@b2b/domain';
 import { readSupplier } from '../accounts/caller';
+import { batchesOf } from '../batches';
 import { lockCatalogue } from '../catalogue/categories';
 import { readCategories } from '../catalogue/categoryTree';
 import { type NewProduct, newProductRow } from '../catalogue/products';
 import { insertRows } from '../database/queries';
 import type { Queryable, Transaction } from '../database/types';
-import { batchesOf } from './batches';
 import { CategoryPaths } from './CategoryPaths';
 import { productRules, type ValuesOf } from './columns';
 import type { ProblemList } from './ProblemList';

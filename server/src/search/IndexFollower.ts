@@ -1,4 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { BATCH_SIZE, batchesOf, slicesOf } from '../batches';
 import { readCategories } from '../catalogue/categoryTree';
 import type { ChangeEvent } from '../database/events';
 import type { Queryable } from '../database/types';
@@ -7,19 +8,11 @@ import { type IndexedProduct, ProductIndex } from './store/ProductIndex';
 import { ReaderThreads } from './threads/ReaderThreads';
 import { Turns } from './Turns';
 
-/** Indexed between two turns of the event loop, in a few tens of milliseconds. */
-const BATCH_SIZE = 1000;
 /** Enough to keep the reader threads busy. */
 const BATCHES_AHEAD = 3;
 
 /** Undefined when none is left. */
 type NextBatch = () => Promise<IndexedProduct[] | undefined>;
-
-function batchesOf<Key>(keys: Key[]): Key[][] {
-  return Array.from({ length: Math.ceil(keys.length / BATCH_SIZE) }, (_, at) =>
-    keys.slice(at * BATCH_SIZE, (at + 1) * BATCH_SIZE),
-  );
-}
 
 /** Keeps the index equal to the database: an event says what to read again. */
 export class IndexFollower {
@@ -97,16 +90,15 @@ export class IndexFollower {
 
   private async readProducts(column: 'id' | 'seq', keys: (string | number)[]): Promise<void> {
     if (keys.length === 0) return;
-    const batches = batchesOf([...new Set(keys)]);
+    const batches = slicesOf([...new Set(keys)]);
     await this.load(async () => {
-      const batch = batches.shift();
+      const batch = batches.next().value;
       return batch && readProductsBy(this.db, column, batch);
     });
   }
 
   private async readStock(ids: string[]): Promise<void> {
-    for (const [at, batch] of batchesOf(ids).entries()) {
-      if (at > 0) await letOthersRun();
+    for await (const batch of batchesOf(ids)) {
       await this.alone(async () => {
         for (const [seq, state] of await readStockStates(this.db, batch)) {
           this.index.setStockState(seq, state);

@@ -47,14 +47,14 @@ export function readTexts({ names, skus, brands, paths }: ProductTexts): ReadTex
   const numberOf = oncePerKey((text: string) => words.push(text) - 1);
   const toToken = ({ text, place, isAtom }: PlacedWord): number =>
     tokenOf(numberOf(text), place, isAtom);
+  const chunksOf = oncePerKey((label: string) => readChunks(foldText(label)));
   const readBrand = oncePerKey((brand: string) => ({
-    tokens: brand ? labelWords(brand, Place.brand).map(toToken) : [],
-    chunks: readChunks(foldText(brand)),
+    tokens: brand ? labelWords(chunksOf(brand), Place.brand).map(toToken) : [],
+    chunks: chunksOf(brand),
   }));
-  const readStep = oncePerKey((name: string) => labelWords(name, Place.category).map(toToken));
   const readPath = oncePerKey((path: readonly string[]) => ({
-    tokens: path.flatMap(readStep),
-    kinds: kindsIn(path.at(-1) ?? ''),
+    tokens: path.flatMap(name => labelWords(chunksOf(name), Place.category).map(toToken)),
+    kinds: kindsIn(chunksOf(path.at(-1) ?? '')),
   }));
 
   const tokens: number[] = [];

@@ -62,9 +62,9 @@ function addChunk(words: PlacedWord[], chunk: Chunk, place: Place): void {
 }
 
 /** The words of a brand or of one category's name. */
-export function labelWords(label: string, place: Place): PlacedWord[] {
+export function labelWords(label: readonly Chunk[], place: Place): PlacedWord[] {
   const words: PlacedWord[] = [];
-  for (const chunk of readChunks(foldText(label))) addChunk(words, chunk, place);
+  for (const chunk of label) addChunk(words, chunk, place);
   words.push(FIELD_END);
   return words;
 }
@@ -80,7 +80,7 @@ function endsPhrase(next: Chunk | undefined): boolean {
 const senseOf = (word: string): string => meaningOf(word) ?? word;
 
 /** What a category's name says that its products are. */
-export function kindsIn(category: string): Set<string> {
+export function kindsIn(category: readonly Chunk[]): Set<string> {
   return new Set(labelWords(category, Place.category).map(({ text }) => senseOf(text)));
 }
 
